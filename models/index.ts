@@ -1,0 +1,4 @@
+export * from './entry';
+export * from './frameRate';
+export * from './project';
+export * from './settings';

@@ -1,0 +1,3 @@
+export * from './frameCount';
+export * from './frameRate';
+export * from './timecodeText';
