@@ -1,0 +1,5 @@
+export interface Locale {
+  /** The user's BCP 47 language tags, most preferred first. */
+  getLanguageTags(): string[];
+  getDecimalSeparator(): string;
+}
