@@ -1,0 +1,59 @@
+// The 80-bit LTC frame of SMPTE ST 12-1, as 10 bytes that are each sent least significant bit first.
+// Bytes 0-7 hold a timecode digit and its flags in the low nibble, from frame units up to hour tens,
+// and binary groups 1-8 (the user bits) in the high nibble. Bytes 8 and 9 are the sync word.
+import type {FrameRate} from '../../models';
+import {formatTimecode, getRateProperties} from '../timecode';
+
+export const BYTES_PER_FRAME = 10;
+const DATA_BYTE_COUNT = 8;
+/** Bits 64-79, with bit 64 as the least significant. */
+const SYNC_WORD = 0xbffc;
+/** Bit 10, within byte 1. */
+const DROP_FRAME_MASK = 0x04;
+/** Bit 59 within byte 7 at 25 fps, otherwise bit 27 within byte 3. */
+const POLARITY_CORRECTION_MASK = 0x08;
+
+/** Returns 1 when `byte` has an odd number of set bits, otherwise 0. */
+export function getParity(byte: number): number {
+  return (0x6996 >> ((byte ^ (byte >> 4)) & 0x0f)) & 1;
+}
+
+/** Returns the 32 user bits as an integer whose lowest nibble is binary group 1. */
+export function parseUserBits(userBits: string): number {
+  if (typeof userBits !== 'string' || !/^[0-9a-f]{8}$/i.test(userBits)) {
+    throw new RangeError(
+      `userBits must be a string of 8 hexadecimal digits, received "${userBits}"`,
+    );
+  }
+  return parseInt(userBits, 16) | 0;
+}
+
+function writeField(bytes: Uint8Array, byteIndex: number, value: number): void {
+  bytes[byteIndex] = value % 10;
+  bytes[byteIndex + 1] = (value - (value % 10)) / 10;
+}
+
+/** Writes one frame into `bytes`. `frameIndex` counts frames at `wireRate` and wraps modulo one day. */
+export function packFrame(
+  bytes: Uint8Array,
+  frameIndex: number,
+  wireRate: FrameRate,
+  userBits: number,
+): void {
+  const {nominalRate, isDropFrame} = getRateProperties(wireRate);
+  formatTimecode(frameIndex, wireRate)
+    .split(/[:;]/)
+    .forEach((field, fieldIndex) => writeField(bytes, 6 - 2 * fieldIndex, Number(field)));
+  if (isDropFrame) {
+    bytes[1] |= DROP_FRAME_MASK;
+  }
+  bytes[8] = SYNC_WORD & 0xff;
+  bytes[9] = SYNC_WORD >> 8;
+  let checksum = bytes[8] ^ bytes[9];
+  for (let byteIndex = 0; byteIndex < DATA_BYTE_COUNT; byteIndex++) {
+    bytes[byteIndex] |= ((userBits >> (4 * byteIndex)) & 0x0f) << 4;
+    checksum ^= bytes[byteIndex];
+  }
+  // An even number of set bits makes every frame start with an edge in the same direction.
+  bytes[nominalRate === 25 ? 7 : 3] |= getParity(checksum) * POLARITY_CORRECTION_MASK;
+}

@@ -1,0 +1,2 @@
+export {createLtcEncoder, type LtcEncoder} from './encoder';
+export {getLtcWireRate} from './wireRate';
