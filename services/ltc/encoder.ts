@@ -2,10 +2,9 @@ import type {FrameRate} from '../../models';
 import {convertFramesToMs, wrapFrames} from '../timecode';
 import {createByteWaveforms, PHASE_STEP_COUNT} from './byteWaveforms';
 import {BYTES_PER_FRAME, getParity, packFrame, parseUserBits} from './frameLayout';
-import {assertInRange, assertSignalFormat} from './validation';
+import {assertInRange, assertSignalFormat, MIN_LEVEL_DB} from './validation';
 import {getLtcWireRate, getProjectFramesPerLtcFrame} from './wireRate';
 
-const MIN_LEVEL_DB = -120;
 const MAX_RATE_ADJUSTMENT_PPM = 50_000;
 /**
  * Cached waveforms are kept while their duration is within this fraction of a byte's. Each one is

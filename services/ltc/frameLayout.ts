@@ -2,16 +2,20 @@
 // Bytes 0-7 hold a timecode digit and its flags in the low nibble, from frame units up to hour tens,
 // and binary groups 1-8 (the user bits) in the high nibble. Bytes 8 and 9 are the sync word.
 import type {FrameRate} from '../../models';
-import {formatTimecode, getRateProperties} from '../timecode';
+import {formatTimecode, getRateProperties, parseTimecode} from '../timecode';
 
 export const BYTES_PER_FRAME = 10;
-const DATA_BYTE_COUNT = 8;
+export const BITS_PER_FRAME = 80;
+export const DATA_BYTE_COUNT = 8;
+export const DATA_BIT_COUNT = 64;
 /** Bits 64-79, with bit 64 as the least significant. */
-const SYNC_WORD = 0xbffc;
+export const SYNC_WORD = 0xbffc;
 /** Bit 10, within byte 1. */
 const DROP_FRAME_MASK = 0x04;
 /** Bit 59 within byte 7 at 25 fps, otherwise bit 27 within byte 3. */
 const POLARITY_CORRECTION_MASK = 0x08;
+const TIMECODE_DIGIT_MASKS = [0x0f, 0x03, 0x0f, 0x07, 0x0f, 0x07, 0x0f, 0x03];
+const HEX_DIGITS = '0123456789ABCDEF';
 
 /** Returns 1 when `byte` has an odd number of set bits, otherwise 0. */
 export function getParity(byte: number): number {
@@ -56,4 +60,26 @@ export function packFrame(
   }
   // An even number of set bits makes every frame start with an edge in the same direction.
   bytes[nominalRate === 25 ? 7 : 3] |= getParity(checksum) * POLARITY_CORRECTION_MASK;
+}
+
+export function readDropFrameFlag(bytes: Uint8Array): boolean {
+  return (bytes[1] & DROP_FRAME_MASK) !== 0;
+}
+
+/** Returns the frame index at `wireRate`, or null when the digits are not a label at that rate. */
+export function readFrameIndex(bytes: Uint8Array, wireRate: FrameRate): number | null {
+  let digits = '';
+  for (let byteIndex = DATA_BYTE_COUNT - 1; byteIndex >= 0; byteIndex--) {
+    digits += HEX_DIGITS[bytes[byteIndex] & TIMECODE_DIGIT_MASKS[byteIndex]];
+  }
+  return parseTimecode(digits, wireRate);
+}
+
+/** Returns 8 upper-case hexadecimal digits; the rightmost is binary group 1. */
+export function readUserBits(bytes: Uint8Array): string {
+  let digits = '';
+  for (let byteIndex = DATA_BYTE_COUNT - 1; byteIndex >= 0; byteIndex--) {
+    digits += HEX_DIGITS[bytes[byteIndex] >> 4];
+  }
+  return digits;
 }

@@ -1,5 +1,6 @@
 import {FRAME_RATES, type FrameRate} from '../../models';
 
+export const MIN_LEVEL_DB = -120;
 const MIN_SAMPLE_RATE = 16_000;
 const MAX_SAMPLE_RATE = 384_000;
 

@@ -1,4 +1,7 @@
 import type {FrameRate} from '../../models';
+import {getFrameRate} from '../timecode';
+
+export const NOMINAL_WIRE_RATES = [24, 25, 30];
 
 const HALVED_RATES: Partial<Record<FrameRate, FrameRate>> = {
   '50': '25',
@@ -14,4 +17,21 @@ export function getLtcWireRate(frameRate: FrameRate): FrameRate {
 
 export function getProjectFramesPerLtcFrame(frameRate: FrameRate): number {
   return frameRate in HALVED_RATES ? 2 : 1;
+}
+
+/** Returns the wire rate that numbers its frames like a signal of about `fps` with this flag. */
+export function getLabelRate(fps: number, isDropFrame: boolean): FrameRate {
+  if (fps < 27.5) {
+    return fps < 24.5 ? '24' : '25';
+  }
+  return isDropFrame ? '29.97DF' : '30';
+}
+
+/** Returns the wire rate nearest to `fps`. Telling 23.976 from 24 needs `fps` within 500 ppm. */
+export function getNearestWireRate(fps: number, isDropFrame: boolean): FrameRate {
+  const integerRate = getLabelRate(fps, false);
+  if (integerRate === '25' || fps * 1.0005 > Number(integerRate)) {
+    return integerRate;
+  }
+  return getFrameRate({fps: integerRate === '24' ? 23.976 : 29.97, dropFrame: isDropFrame});
 }
