@@ -1,4 +1,6 @@
 export * from './entry';
 export * from './frameRate';
+export * from './input';
 export * from './project';
 export * from './settings';
+export * from './syncState';
