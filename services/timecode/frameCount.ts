@@ -40,3 +40,8 @@ export function convertFramesToMs(frameCount: number, frameRate: FrameRate): num
 export function countElapsedFrames(elapsedMs: number, frameRate: FrameRate): number {
   return Math.floor(convertMsToFrames(elapsedMs, frameRate));
 }
+
+/** Returns `minuend - subtrahend` by the shorter direction around midnight. */
+export function subtractFrames(minuend: number, subtrahend: number, frameRate: FrameRate): number {
+  return wrapSigned(minuend - subtrahend, getRateProperties(frameRate).framesPerDay);
+}
