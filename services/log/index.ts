@@ -1,0 +1,6 @@
+export * from './goodTakes';
+export type {LogState} from './logCache';
+export * from './logImport';
+export * from './logSearch';
+export * from './logService';
+export * from './shootDays';

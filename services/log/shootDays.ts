@@ -1,0 +1,43 @@
+import type {Entry} from '../../models';
+import {DAY_MS, HOUR_MS} from '../timecode';
+
+/** An interval without entries that ends a shoot day. */
+export const SHOOT_BREAK_MS = 6 * HOUR_MS;
+
+export interface ShootDay<Item> {
+  /** The local date on which the shoot day began, as `YYYY-MM-DD`. */
+  date: string;
+  entries: Item[];
+}
+
+export function formatLocalDate(utcMs: number): string {
+  const date = new Date(utcMs);
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map(field => String(field).padStart(2, '0'))
+    .join('-');
+}
+
+/**
+ * Groups consecutive entries by shoot day. A shoot day continues past midnight until a break of
+ * `SHOOT_BREAK_MS`, and lasts at most 24 h.
+ */
+export function splitShootDays<Item extends Pick<Entry, 'wallClock'>>(
+  entries: readonly Item[],
+): ShootDay<Item>[] {
+  const days: ShootDay<Item>[] = [];
+  let startMs = -Infinity;
+  let previousMs = -Infinity;
+  for (const entry of entries) {
+    const utcMs = Date.parse(entry.wallClock);
+    if (Math.abs(utcMs - previousMs) >= SHOOT_BREAK_MS || utcMs - startMs >= DAY_MS) {
+      startMs = utcMs;
+      const date = formatLocalDate(utcMs);
+      if (date !== days.at(-1)?.date) {
+        days.push({date, entries: []});
+      }
+    }
+    days[days.length - 1].entries.push(entry);
+    previousMs = utcMs;
+  }
+  return days;
+}

@@ -1,0 +1,2 @@
+export * from './projectRepository';
+export * from './projectService';
