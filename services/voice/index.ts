@@ -1,0 +1,1 @@
+export {createWavHeader, rewriteWavHeader} from './broadcastWav';
