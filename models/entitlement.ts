@@ -1,0 +1,18 @@
+import {z} from 'zod';
+
+/** The store's last online response. */
+export const entitlementSchema = z.object({
+  isPro: z.boolean(),
+  /** End of the paid period. With `isPro` false, its presence marks a subscription that has ended. */
+  expiresAt: z.iso.datetime().optional(),
+  lastCheckedAt: z.iso.datetime(),
+  /** One instant on the device's clocks. `ageMs` is the time since the check, and never decreases. */
+  checkpoint: z.object({
+    bootId: z.string(),
+    monotonicMs: z.number(),
+    utcMs: z.number(),
+    ageMs: z.number().nonnegative(),
+  }),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;

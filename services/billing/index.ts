@@ -1,0 +1,2 @@
+export * from './billingService';
+export {MAX_OFFLINE_DAYS} from './entitlementCache';
