@@ -1,11 +1,11 @@
 import type {FrameRate} from '../../models';
-import {getRateProperties} from '../timecode';
+import {convertMsToFrames, getRateProperties} from '../timecode';
 import type {DemodulatedFrame} from './demodulator';
 import {BITS_PER_FRAME, readDropFrameFlag, readFrameIndex, readUserBits} from './frameLayout';
 import {createFrameSynchronizer} from './frameSynchronizer';
 import {createFrameVerifier, type CandidateFrame} from './frameVerifier';
 import {createRateEstimator} from './rateEstimator';
-import {createSignalIntegral} from './signalIntegral';
+import {appendSamples, createSignalIntegral, measureLevelDb} from './signalIntegral';
 import {assertSignalFormat} from './validation';
 import {
   getLabelRate,
@@ -15,7 +15,7 @@ import {
 } from './wireRate';
 
 const BLOCK_SECONDS = 0.05;
-/** One block, plus the frame and a half that a search reads back after a missing frame. */
+/** One block, plus the two frames that a search reads back after a missing frame. */
 const HISTORY_SECONDS = BLOCK_SECONDS + 0.1;
 
 export interface DecodedLtcFrame {
@@ -29,7 +29,7 @@ export interface DecodedLtcFrame {
 
 /** The nullable fields are null unless running LTC is present, at any rate. */
 export interface LtcSignalStatus {
-  /** The input's RMS level in dBFS without DC, at least -120. For LTC it is close to the peak. */
+  /** RMS of the last 50 ms in dBFS, without DC, at least -120. For LTC it is close to the peak. */
   levelDb: number;
   /** LTC frames per second of the audio clock. */
   measuredFps: number | null;
@@ -63,11 +63,14 @@ export function createLtcDecoder({
   const projectLabelRate = getLabelRate(nominalRate, isDropFrame);
   const projectFramesPerLtcFrame = getProjectFramesPerLtcFrame(frameRate);
   const blockLength = Math.round(BLOCK_SECONDS * sampleRate);
-  const signal = createSignalIntegral(sampleRate, HISTORY_SECONDS * sampleRate);
-  const synchronizer = createFrameSynchronizer(signal, sampleRate);
+  const signal = createSignalIntegral(HISTORY_SECONDS * sampleRate);
+  const synchronizer = createFrameSynchronizer(
+    signal,
+    sampleRate,
+    convertMsToFrames(1000, wireRate),
+  );
   const verifier = createFrameVerifier();
   const rateEstimator = createRateEstimator(sampleRate);
-  let sampleCount = 0;
 
   function parseFrame(frame: DemodulatedFrame): CandidateFrame | null {
     const {start, samplesPerBit, dataBytes, edgeConfidences} = frame;
@@ -83,7 +86,7 @@ export function createLtcDecoder({
 
   function collectFrames(output: DecodedLtcFrame[]): void {
     let demodulatedFrame: DemodulatedFrame | null;
-    while ((demodulatedFrame = synchronizer.readNextFrame(sampleCount))) {
+    while ((demodulatedFrame = synchronizer.readNextFrame())) {
       const candidate = parseFrame(demodulatedFrame);
       for (const frame of candidate ? verifier.addFrame(candidate) : []) {
         rateEstimator.addFrame(frame);
@@ -103,17 +106,16 @@ export function createLtcDecoder({
       const frames: DecodedLtcFrame[] = [];
       for (let startIndex = 0; startIndex < input.length; startIndex += blockLength) {
         const endIndex = Math.min(startIndex + blockLength, input.length);
-        signal.appendSamples(input, startIndex, endIndex);
-        sampleCount += endIndex - startIndex;
+        appendSamples(signal, input, startIndex, endIndex);
         collectFrames(frames);
       }
       return frames;
     },
     getSignalStatus() {
-      const rate = rateEstimator.estimateRate(sampleCount);
+      const rate = rateEstimator.estimateRate(signal.sampleCount);
       const detectedFrameRate = rate && getNearestWireRate(rate.fps, rate.isDropFrame);
       return {
-        levelDb: signal.getLevelDb(),
+        levelDb: measureLevelDb(signal, blockLength),
         measuredFps: rate && rate.fps,
         isDropFrame: rate && rate.isDropFrame,
         detectedFrameRate,

@@ -8,14 +8,20 @@ export const BYTES_PER_FRAME = 10;
 export const BITS_PER_FRAME = 80;
 export const DATA_BYTE_COUNT = 8;
 export const DATA_BIT_COUNT = 64;
+/** Edge n starts bit n. Bit 79 is always set, so a frame needs no edge of its successor. */
+export const LAST_EDGE_INDEX = 79;
 /** Bits 64-79, with bit 64 as the least significant. */
-export const SYNC_WORD = 0xbffc;
+const SYNC_WORD = 0xbffc;
 /** Bit 10, within byte 1. */
 const DROP_FRAME_MASK = 0x04;
 /** Bit 59 within byte 7 at 25 fps, otherwise bit 27 within byte 3. */
 const POLARITY_CORRECTION_MASK = 0x08;
 const TIMECODE_DIGIT_MASKS = [0x0f, 0x03, 0x0f, 0x07, 0x0f, 0x07, 0x0f, 0x03];
 const HEX_DIGITS = '0123456789ABCDEF';
+
+export function isSyncBitSet(bitIndex: number): boolean {
+  return ((SYNC_WORD >> (bitIndex - DATA_BIT_COUNT)) & 1) === 1;
+}
 
 /** Returns 1 when `byte` has an odd number of set bits, otherwise 0. */
 export function getParity(byte: number): number {

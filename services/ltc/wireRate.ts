@@ -1,8 +1,6 @@
 import type {FrameRate} from '../../models';
 import {getFrameRate} from '../timecode';
 
-export const NOMINAL_WIRE_RATES = [24, 25, 30];
-
 const HALVED_RATES: Partial<Record<FrameRate, FrameRate>> = {
   '50': '25',
   '59.94': '29.97',

@@ -1,6 +1,8 @@
-import {createLtcEncoder, type LtcEncoder} from '../../../services/ltc';
+import {FRAME_RATES} from '../../../models';
+import {createLtcEncoder, getLtcWireRate, type LtcEncoder} from '../../../services/ltc';
 
 export const SAMPLE_RATE = 48_000;
+export const WIRE_RATES = [...new Set(FRAME_RATES.map(getLtcWireRate))];
 
 type EncoderOptions = Partial<Parameters<typeof createLtcEncoder>[0]>;
 
