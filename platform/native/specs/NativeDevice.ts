@@ -29,6 +29,8 @@ export interface Spec extends TurboModule {
   getUptimeOffsetMs(): number;
   /** Changes on every reboot. */
   getBootId(): string;
+  /** Local time minus UTC. Hermes caches the time zone, so `Date` misses a change of zone. */
+  getUtcOffsetMs(): number;
 
   getRefreshPeriodMs(): number;
   /** `brightness` is 0 to 1. The user's brightness returns while the app is not active. */
