@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Clapmark</string>
+    <string name="app_name" translatable="false">Clapmark</string>
 </resources>
