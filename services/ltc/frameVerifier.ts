@@ -6,7 +6,7 @@ import {DATA_BIT_COUNT} from './frameLayout';
 
 const MAX_FRAME_DISTANCE = 12;
 /** The log-likelihood ratio that each edge must reach, summed over the frames that agree on it. */
-const MIN_EDGE_CONFIDENCE = 25;
+const REQUIRED_EDGE_CONFIDENCE = 25;
 /** The number of consecutive frames, each with new user bits, that marks them as per-frame data. */
 const VARYING_USER_BITS_FRAME_COUNT = 5;
 
@@ -42,7 +42,7 @@ export function getContinuousDistance(from: CandidateFrame, to: CandidateFrame):
 function areEdgesConfident(frames: CandidateFrame[]): boolean {
   for (let edgeIndex = 0; edgeIndex < DATA_BIT_COUNT; edgeIndex++) {
     let confidence = 0;
-    for (let index = 0; confidence < MIN_EDGE_CONFIDENCE; index++) {
+    for (let index = 0; confidence < REQUIRED_EDGE_CONFIDENCE; index++) {
       if (index === frames.length) {
         return false;
       }
@@ -75,18 +75,22 @@ export function createFrameVerifier(): FrameVerifier {
   function isVerified(frame: CandidateFrame): boolean {
     const agreeingFrames = [frame];
     let hasConsecutiveNeighbor = false;
-    for (const otherFrame of recentFrames) {
+    for (let index = recentFrames.length - 1; index >= 0; index--) {
+      const otherFrame = recentFrames[index];
       const distance = getContinuousDistance(frame, otherFrame);
       hasConsecutiveNeighbor ||= Math.abs(distance) === 1;
       if (distance !== 0 && otherFrame.userBits === frame.userBits) {
         agreeingFrames.push(otherFrame);
       }
+      if (
+        hasConsecutiveNeighbor &&
+        (agreeingFrames.length > 1 || areUserBitsVarying()) &&
+        areEdgesConfident(agreeingFrames)
+      ) {
+        return true;
+      }
     }
-    return (
-      hasConsecutiveNeighbor &&
-      (agreeingFrames.length > 1 || areUserBitsVarying()) &&
-      areEdgesConfident(agreeingFrames)
-    );
+    return false;
   }
 
   return {

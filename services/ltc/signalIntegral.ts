@@ -1,8 +1,5 @@
 import {MIN_LEVEL_DB} from './validation';
 
-/** Samples beyond this magnitude, and NaN, count as 0, since one would corrupt every later sum. */
-const MAX_SAMPLE_MAGNITUDE = 1000;
-
 /**
  * A ring of running sums, which gives the integral over any recent interval in constant time.
  * Sample n covers the positions from n - 0.5 to n + 0.5. Samples before the first count as 0.
@@ -24,13 +21,15 @@ export function appendSamples(
   startIndex: number,
   endIndex: number,
 ): void {
+  // NaN and samples beyond this magnitude count as 0, since one would corrupt every later sum.
+  const maxMagnitude = 1000;
   const {sums} = signal;
   const indexMask = sums.length - 1;
   let ringIndex = signal.sampleCount & indexMask;
   let sum = sums[ringIndex];
   for (let index = startIndex; index < endIndex; index++) {
     const sample = input[index];
-    if (sample < MAX_SAMPLE_MAGNITUDE && sample > -MAX_SAMPLE_MAGNITUDE) {
+    if (sample < maxMagnitude && sample > -maxMagnitude) {
       sum += sample;
     }
     ringIndex = (ringIndex + 1) & indexMask;
