@@ -41,7 +41,7 @@ export interface Spec extends TurboModule {
   /** Also emitted in the background. Can repeat an unchanged route. */
   readonly onAudioRouteChange: CodegenTypes.EventEmitter<AudioRoute>;
   /**
-   * Delay from the render callback that produces a sample to that sample at the current output
+   * Delay from a render callback until the end of the buffer that it rendered reaches the output
    * port. Call it with the audio context running, and again after a route change. Android measures
    * it with a silent stream, which takes up to about a second. Never rejects.
    */
