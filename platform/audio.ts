@@ -11,12 +11,21 @@ export interface AudioRoute {
 }
 
 export type OutputChannel = 'left' | 'right' | 'both';
+export const CHANNEL_INDICES: Record<OutputChannel, number[]> = {
+  left: [0],
+  right: [1],
+  both: [0, 1],
+};
+
 export type PreferredInput = 'builtInMicrophone' | 'cable';
 export type AudioSessionMode = 'inactive' | 'playback' | 'playAndRecord';
 
 /** Plays buffers back to back. After an underrun, the next buffer plays late. */
 export interface AudioBufferQueue {
-  /** Copies `samples`. The returned function removes the buffer, which must not have started. */
+  /**
+   * Copies `samples`. The returned function removes the buffer, which must not have started; the caller
+   * removes every later buffer with it.
+   */
   enqueueBuffer(samples: Float32Array, channel: OutputChannel): () => void;
   /** Silences the queue at once. No callback follows. */
   stop(): void;

@@ -1,4 +1,4 @@
-import type {AudioBufferQueue, OutputChannel} from '../../platform/audio';
+import {type AudioBufferQueue, CHANNEL_INDICES, type OutputChannel} from '../../platform/audio';
 
 interface QueueState {
   startSampleIndex: number;
@@ -25,7 +25,8 @@ export function createQueueMixer(dispatchCallback: (callback: () => void) => voi
       const {samples, channel} = queue.buffers[0];
       const {readOffset} = queue;
       const sampleCount = Math.min(left.length - writeOffset, samples.length - readOffset);
-      for (const target of {left: [left], right: [right], both: [left, right]}[channel]) {
+      for (const channelIndex of CHANNEL_INDICES[channel]) {
+        const target = channelIndex === 0 ? left : right;
         for (let index = 0; index < sampleCount; index++) {
           target[writeOffset + index] += samples[readOffset + index];
         }

@@ -147,7 +147,8 @@ export function createAudioEngine(
   function updateRoute(route: AudioRoute): void {
     if (!shallow(route, store.getState().route)) {
       // The new route has its own clock and latency, so the output is opened and calibrated again.
-      stopOutput({route});
+      const hasFailed = store.getState().outputStatus === 'failed';
+      stopOutput(hasFailed ? {route, outputStatus: 'closed'} : {route});
       input?.endStream('routeChanged');
       scheduleUpdate();
     }
@@ -192,7 +193,10 @@ export function createAudioEngine(
           // Opening the output later would restart the engine under the input, and drop input samples.
           await Promise.allSettled([openOutput()]);
         }
-        input = await openManagedInput(device, clocks, options, scheduleUpdate);
+        const openedInput = await openManagedInput(device, clocks, options, scheduleUpdate);
+        // A route change that the input itself caused must not end it.
+        updateRoute(device.getRoute());
+        input = openedInput;
         return input.stream;
       });
       scheduleUpdate();

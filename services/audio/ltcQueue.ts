@@ -10,7 +10,7 @@ const REPLACE_LEAD_SAMPLE_COUNT = convertMsToSamples(120);
 const METER_SAMPLE_COUNT = convertMsToSamples(10);
 
 /** `startMs` and `endMs` are the monotonic times at which the buffer's boundaries leave the device. */
-export type BufferRenderer = (samples: Float32Array, startMs: number, endMs: number) => void;
+type BufferRenderer = (samples: Float32Array, startMs: number, endMs: number) => void;
 
 /** Linear peak amplitudes. */
 export interface ChannelPeaks {

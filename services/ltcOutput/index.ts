@@ -1,0 +1,1 @@
+export {createLtcOutputService, type LtcOutputService, type LtcStatus} from './ltcOutputService';
