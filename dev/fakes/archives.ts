@@ -41,8 +41,13 @@ export function createDevArchives(fileSystem: DevFileSystem): Archives {
       });
       return members;
     },
-    async extractArchive(archivePath, outputDirectory, onProgress) {
-      const members = Object.entries(unzipSync(await fileSystem.readBytes(archivePath)));
+    async extractArchive(archivePath, outputDirectory, onProgress, memberPaths?: string[]) {
+      const selectedPaths = memberPaths && new Set(memberPaths);
+      const members = Object.entries(
+        unzipSync(await fileSystem.readBytes(archivePath), {
+          filter: ({name}) => selectedPaths?.has(name) ?? true,
+        }),
+      );
       for (const [index, [memberPath, bytes]] of members.entries()) {
         const path = `${outputDirectory}/${memberPath}`;
         await fileSystem.makeDirectory(path.slice(0, path.lastIndexOf('/')));

@@ -1,0 +1,7 @@
+export {formatEntryType, formatSceneAndTake, joinParts} from './entryText';
+export * from './exportService';
+export * from './labels';
+export {filterShootDays} from './plan';
+export * from './request';
+export * from './summary';
+export {buildExportFiles} from './textFiles';
