@@ -34,6 +34,12 @@ test('extractArchive rejects and unsubscribes when extraction fails', async () =
   expect(onProgress).not.toHaveBeenCalled();
 });
 
+test('extractArchive extracts only memberPaths', async () => {
+  await archives.extractArchive('/a.zip', '/output', jest.fn(), ['log.json']);
+
+  expect(zipArchive.unzip).toHaveBeenLastCalledWith('/a.zip', '/output', 'UTF-8', ['log.json']);
+});
+
 test('listMembers returns paths without sanitizing them', async () => {
   const member = {path: '../log.json', size: 12, isDirectory: false};
   zipArchive.listContents.mockResolvedValueOnce([{...member, compressedSize: 8}]);
