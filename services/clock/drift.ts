@@ -3,6 +3,10 @@ import {convertFramesToMs, convertMsToFrames, MINUTE_MS, subtractFrames} from '.
 
 const ASSUMED_DRIFT_PPM = 20;
 const MAX_CORRECTION_PPM = 100;
+/** A crystal's rate moves with temperature, so no measurement bounds drift below this. */
+const MIN_DRIFT_BOUND_PPM = 2;
+/** A display or a finger lags the master by up to this much. A cable does not. */
+const MAX_METHOD_LATENCY_MS = 80;
 const MIN_BASELINE_MS = 20 * MINUTE_MS;
 const SIGNIFICANCE_FACTOR = 3;
 /** 24 against 23.976, 30 against 29.97 and 60 against 59.94. */
@@ -34,6 +38,22 @@ function measureRate(earlier: JamObservation, later: JamObservation): MeasuredRa
   };
 }
 
+/** Keeps `stored` unless `candidate` is plausible, and either more precise or in conflict with it. */
+function selectRate(
+  stored: MeasuredRate | undefined,
+  candidate: MeasuredRate | null | undefined,
+): MeasuredRate | undefined {
+  if (!candidate || Math.abs(candidate.ppm) > MAX_CORRECTION_PPM) {
+    return stored;
+  }
+  const isStoredBetter =
+    stored &&
+    stored.uncertaintyPpm < candidate.uncertaintyPpm &&
+    Math.abs(stored.ppm - candidate.ppm) <=
+      SIGNIFICANCE_FACTOR * Math.hypot(stored.uncertaintyPpm, candidate.uncertaintyPpm);
+  return isStoredBetter ? stored : candidate;
+}
+
 export interface JamComparison {
   /** False when the difference from the previous jam is more than two crystals can drift. */
   isSameMaster: boolean;
@@ -51,7 +71,13 @@ export function compareJam({jams, measuredRate}: SyncState, jam: JamObservation)
     return {isSameMaster: false, isRateMismatch: false, driftMs: 0};
   }
   const magnitudePpm = Math.abs(latestRate.ppm);
-  if (magnitudePpm > MAX_CORRECTION_PPM + SIGNIFICANCE_FACTOR * latestRate.uncertaintyPpm) {
+  const intervalMs = jam.monotonicMs - previousJam.monotonicMs;
+  const latencyMs = [previousJam, jam].every(({source}) => source === 'jammedLtc')
+    ? 0
+    : MAX_METHOD_LATENCY_MS;
+  const tolerancePpm =
+    SIGNIFICANCE_FACTOR * latestRate.uncertaintyPpm + (latencyMs / intervalMs) * 1e6;
+  if (magnitudePpm > MAX_CORRECTION_PPM + tolerancePpm) {
     const isRateMismatch = Math.abs(magnitudePpm - PULLDOWN_PPM) <= PULLDOWN_TOLERANCE_PPM;
     return {isSameMaster: false, isRateMismatch, driftMs: 0};
   }
@@ -60,16 +86,11 @@ export function compareJam({jams, measuredRate}: SyncState, jam: JamObservation)
     ({source, monotonicMs}) =>
       source === jam.source && jam.monotonicMs - monotonicMs >= MIN_BASELINE_MS,
   );
-  const baselineRate = baseline && measureRate(baseline, jam);
-  const intervalMs = jam.monotonicMs - previousJam.monotonicMs;
   return {
     isSameMaster: true,
     isRateMismatch: false,
     driftMs: ((getCorrectionPpm(measuredRate) - latestRate.ppm) * intervalMs) / 1e6,
-    measuredRate:
-      baselineRate && Math.abs(baselineRate.ppm) <= MAX_CORRECTION_PPM
-        ? baselineRate
-        : measuredRate,
+    measuredRate: selectRate(measuredRate, baseline && measureRate(baseline, jam)),
   };
 }
 
@@ -84,7 +105,8 @@ export interface DriftEstimate {
 
 /** `elapsedMs` is the time since the last jam. */
 export function estimateDrift({measuredRate}: SyncState, elapsedMs: number): DriftEstimate {
-  function createEstimate(basis: DriftEstimate['basis'], boundPpm: number): DriftEstimate {
+  function createEstimate(basis: DriftEstimate['basis'], errorPpm: number): DriftEstimate {
+    const boundPpm = Math.max(MIN_DRIFT_BOUND_PPM, errorPpm);
     return {basis, boundPpm, boundMs: (boundPpm * elapsedMs) / 1e6};
   }
   if (measuredRate && getCorrectionPpm(measuredRate) !== 0) {
