@@ -14,6 +14,8 @@ export const entrySchema = z.object({
   tcFrames: z.int().nonnegative(),
   tcText: z.string(),
   wallClock: z.iso.datetime(),
+  /** The reference's offset at the time. It differs between two entries when the user moved timecode. */
+  offsetMs: z.int().optional(),
   scene: z.string().optional(),
   take: z.int().positive().optional(),
   clapNumber: z.int().positive().optional(),
@@ -39,4 +41,4 @@ export const entrySchema = z.object({
 export type Entry = z.infer<typeof entrySchema>;
 
 /** One instant of the time reference, as an entry stores it. */
-export type Timestamp = Pick<Entry, 'tcFrames' | 'tcText' | 'wallClock'>;
+export type Timestamp = Pick<Entry, 'tcFrames' | 'tcText' | 'wallClock' | 'offsetMs'>;

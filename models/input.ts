@@ -1,8 +1,11 @@
 // The rules for typed input, shared by the forms and the services.
+import type {EntryType} from './entry';
 
 export const MAX_PROJECT_NAME_LENGTH = 80;
 export const MAX_TAKE = 999;
 const MAX_TEXT_LENGTH = 2000;
+/** 150 s of speech can exceed the limit of a typed note. */
+export const MAX_TRANSCRIPT_LENGTH = 5000;
 const MAX_SCENE_LENGTH = 20;
 
 export type InputField = 'name' | 'text' | 'scene' | 'take';
@@ -44,8 +47,12 @@ export function areNamesEqual(first: string, second: string): boolean {
   return normalizeLine(first).toUpperCase() === normalizeLine(second).toUpperCase();
 }
 
-export function parseEntryText(input: string): string {
-  return validateLength(input.trim(), 'text', MAX_TEXT_LENGTH);
+/** Only a note requires text. */
+export function parseEntryText(input: string, type: EntryType): string | undefined {
+  const text = input.trim();
+  return text === '' && type !== 'note'
+    ? undefined
+    : validateLength(text, 'text', type === 'voice' ? MAX_TRANSCRIPT_LENGTH : MAX_TEXT_LENGTH);
 }
 
 /** Scenes are upper case, as on a slate, so `12a` and `12A` are one scene. */
@@ -68,4 +75,17 @@ export function parseOptional<Value>(
   parseValue: (input: string) => Value,
 ): Value | undefined {
   return input.trim() === '' ? undefined : parseValue(input);
+}
+
+/**
+ * Parses a signed decimal with any plus, minus or dash sign and a point or comma as the decimal
+ * separator. Returns null for anything else, digit grouping included.
+ */
+export function parseDecimal(input: string): number | null {
+  const match = /^([+\-−–—]?)\s*(\d+[.,]?\d*|[.,]\d+)$/.exec(input.normalize('NFKC').trim());
+  if (!match) {
+    return null;
+  }
+  const magnitude = Number(match[2].replace(',', '.'));
+  return match[1] === '' || match[1] === '+' ? magnitude : 0 - magnitude;
 }

@@ -23,5 +23,7 @@ export interface Archives {
     archivePath: string,
     outputDirectory: string,
     onProgress: ProgressListener,
+    /** Extracts only these members, named as `listMembers` returns them. */
+    memberPaths?: string[],
   ): Promise<void>;
 }

@@ -1,5 +1,5 @@
 export interface Clocks {
-  /** Milliseconds since an arbitrary origin. Counts through sleep and never steps within a boot. */
+  /** Milliseconds since boot. Counts through sleep and never steps. */
   getMonotonicMs(): number;
   /** Changes exactly when the origin of `getMonotonicMs` does. */
   getBootId(): string;

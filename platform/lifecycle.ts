@@ -1,7 +1,7 @@
 export type Unsubscribe = () => void;
 
 export interface Lifecycle {
-  /** False only in the background: a system prompt over the app counts as foreground. */
+  /** Android also reports the background under a system prompt, the share sheet or the file picker. */
   isForeground(): boolean;
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
 }

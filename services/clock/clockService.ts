@@ -52,6 +52,8 @@ export interface ClockState {
 export interface ClockService {
   store: StoreApi<ClockState>;
   getMonotonicMs(): number;
+  /** What a worklet needs to turn a display frame's timestamp into timecode. Read it again at each store change. */
+  getDisplayTiming(): {snapshot: ClockSnapshot; frameTimestampOffsetMs: number};
   /** Reference time since the anchor, which is the last jam when the source is a jam. */
   getElapsedMs(): number;
   /** `monotonicMs` defaults to now. */
@@ -200,6 +202,10 @@ export async function createClockService({
     getFramePosition,
     refreshReference,
     getMonotonicMs: () => clocks.getMonotonicMs(),
+    getDisplayTiming: () => ({
+      snapshot: store.getState().snapshot,
+      frameTimestampOffsetMs: clocks.getFrameTimestampOffsetMs(),
+    }),
     getElapsedMs: () => computeElapsedMs(store.getState().snapshot, clocks.getMonotonicMs()),
     setLtcActive: isActive => updateActivity(isForeground, isActive),
     dismissRenewal: () => store.setState({snapshotBeforeRenewal: null}),
@@ -218,6 +224,7 @@ export async function createClockService({
         tcFrames,
         tcText: formatTimecode(tcFrames, frameRate),
         wallClock: new Date(utcMs).toISOString(),
+        offsetMs: store.getState().sync.offsetMs,
       };
     },
     markAnchorUsed() {

@@ -13,6 +13,9 @@ export function createSerialQueue(): SerialQueue {
 const TIME_SLICE_MS = 30;
 const ITEMS_PER_DEADLINE_CHECK = 64;
 
+/** Time spent in loops since the last yield. It is shared, so that consecutive short loops yield too. */
+let busyMs = 0;
+
 /**
  * Calls `visitItem` for each item and yields to the event loop every `TIME_SLICE_MS`, so that a long
  * loop delays neither a clap nor an LTC refill. `onProgress` receives the completed fraction.
@@ -22,13 +25,14 @@ export async function forEachInTimeSlices<Item>(
   visitItem: (item: Item, index: number) => void,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  let deadlineMs = Date.now() + TIME_SLICE_MS;
+  let sliceStartMs = Date.now() - busyMs;
   for (let index = 0; index < items.length; index++) {
     visitItem(items[index], index);
-    if (index % ITEMS_PER_DEADLINE_CHECK === 0 && Date.now() >= deadlineMs) {
+    if (index % ITEMS_PER_DEADLINE_CHECK === 0 && Date.now() - sliceStartMs >= TIME_SLICE_MS) {
       onProgress?.(index / items.length);
       await new Promise<void>(resolve => setTimeout(resolve, 0));
-      deadlineMs = Date.now() + TIME_SLICE_MS;
+      sliceStartMs = Date.now();
     }
   }
+  busyMs = Math.max(0, Date.now() - sliceStartMs);
 }

@@ -4,3 +4,4 @@ export * from './logImport';
 export * from './logSearch';
 export * from './logService';
 export * from './shootDays';
+export * from './logView';

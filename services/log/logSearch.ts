@@ -31,7 +31,7 @@ const FOLDED_CHARACTERS = new RegExp(
 );
 
 /** Removes differences of letter case and accents. */
-function foldText(text: string): string {
+export function foldText(text: string): string {
   // Hermes calls into the platform for `normalize`, which ASCII text does not need.
   return /^[\n -~]*$/.test(text)
     ? text.toLowerCase()

@@ -49,7 +49,7 @@ function parseEntryInput(
 ): Partial<Entry> {
   return {
     ...(text !== undefined && {
-      text: type === 'note' ? parseEntryText(text) : parseOptional(text, parseEntryText),
+      text: parseEntryText(text, type),
     }),
     ...(scene !== undefined && {scene: parseOptional(scene, parseScene)}),
     ...(take !== undefined && {take: parseOptional(take, parseTake)}),

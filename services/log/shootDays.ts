@@ -41,3 +41,14 @@ export function splitShootDays<Item extends Pick<Entry, 'wallClock'>>(
   }
   return days;
 }
+
+/** Formats a `YYYY-MM-DD` date with its weekday. */
+export function formatShootDate(date: string, languageTag: string): string {
+  return new Date(date).toLocaleDateString(languageTag, {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+}

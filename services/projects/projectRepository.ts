@@ -60,6 +60,11 @@ export function selectCurrentProject(state: ProjectState): Project | null {
   );
 }
 
+/** True until a project has existed. The index keeps the last selection after that project is deleted. */
+export function selectIsFirstLaunch(state: ProjectState): boolean {
+  return state.index.currentProjectId === null && selectProjects(state).length === 0;
+}
+
 async function readIndex(records: RecordStore): Promise<ProjectIndex> {
   const storedIndex = await records.readRecord(PROJECT_INDEX_KEY, projectIndexSchema);
   if (storedIndex) {

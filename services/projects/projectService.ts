@@ -157,7 +157,7 @@ export function createProjectService({
         return await runExclusive(async () => {
           const name = createUniqueName(staged, selectProjects(store.getState()));
           const project = {...staged, ...changes, name, isDeleted: false};
-          await commitChanges({project});
+          await commitChanges({project, index: {currentProjectId: getCurrentProjectId() ?? id}});
           return project;
         });
       } catch (error) {

@@ -1,6 +1,7 @@
 export const SCHEMA_VERSION_KEY = 'schemaVersion';
 export const SETTINGS_KEY = 'settings';
 export const SYNC_STATE_KEY = 'syncState';
+export const EXPORT_PREFERENCES_KEY = 'exportPreferences';
 export const PROJECT_INDEX_KEY = 'projectIndex';
 export const PROJECT_KEY_PREFIX = 'project:';
 

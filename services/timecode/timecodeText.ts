@@ -6,8 +6,8 @@ const FIELD_TEXT = Array.from({length: 60}, (_, value) => String(value).padStart
 const COLON_FIELD_TEXT = FIELD_TEXT.map(text => `:${text}`);
 const SEMICOLON_FIELD_TEXT = FIELD_TEXT.map(text => `;${text}`);
 
-/** Returns `HH:MM:SS:FF`, or `HH:MM:SS;FF` in drop-frame. `frameIndex` wraps modulo one day. */
-export function formatTimecode(frameIndex: number, frameRate: FrameRate): string {
+/** Returns the frame's position among all labels of a day, dropped ones included. `frameIndex` wraps. */
+export function getLabelIndex(frameIndex: number, frameRate: FrameRate): number {
   'worklet';
   if (!Number.isInteger(frameIndex)) {
     throw new RangeError(`frameIndex must be a finite integer, received ${frameIndex}`);
@@ -23,6 +23,14 @@ export function formatTimecode(frameIndex: number, frameRate: FrameRate): string
       ((((labelIndex % framesPerTenMinutes) - droppedLabelCount) / framesPerShortMinute) | 0);
     labelIndex += shortMinuteCount * droppedLabelCount;
   }
+  return labelIndex;
+}
+
+/** Returns `HH:MM:SS:FF`, or `HH:MM:SS;FF` in drop-frame. `frameIndex` wraps modulo one day. */
+export function formatTimecode(frameIndex: number, frameRate: FrameRate): string {
+  'worklet';
+  const {nominalRate, isDropFrame} = getRateProperties(frameRate);
+  const labelIndex = getLabelIndex(frameIndex, frameRate);
   const totalSeconds = (labelIndex / nominalRate) | 0;
   return (
     FIELD_TEXT[(totalSeconds / 3600) | 0] +
@@ -32,18 +40,28 @@ export function formatTimecode(frameIndex: number, frameRate: FrameRate): string
   );
 }
 
+/** Returns a signed difference, rounded to whole frames: `+01:00:00:00`. */
+export function formatOffset(frameCount: number, frameRate: FrameRate): string {
+  const roundedCount = Math.round(frameCount);
+  return (roundedCount < 0 ? '−' : '+') + formatTimecode(Math.abs(roundedCount), frameRate);
+}
+
 const UNSEPARATED_FIELDS = /^(\d\d)(\d\d)(\d\d)(\d\d)$/;
 const SEPARATED_FIELDS = new RegExp(
   `^${Array(4).fill('(\\d{1,2})').join('(?:\\s*[:;.,]\\s*|\\s+)')}$`,
 );
+
+function matchFields(text: string): RegExpExecArray | null {
+  return UNSEPARATED_FIELDS.exec(text) ?? SEPARATED_FIELDS.exec(text);
+}
 
 /**
  * Parses four fields separated by `:`, `;`, `.`, `,` or spaces, or eight digits. Returns null when
  * `text` is malformed or the label does not exist at `frameRate`.
  */
 export function parseTimecode(text: string, frameRate: FrameRate): number | null {
-  const normalizedText = text.normalize('NFKC').trim();
-  const match = UNSEPARATED_FIELDS.exec(normalizedText) ?? SEPARATED_FIELDS.exec(normalizedText);
+  // Hermes calls into the platform for `normalize`, which camera reads do not need.
+  const match = matchFields(text) ?? matchFields(text.normalize('NFKC').trim());
   if (!match) {
     return null;
   }

@@ -1,0 +1,28 @@
+import type {Archives} from './archives';
+import type {AudioDevice} from './audio';
+import type {Billing} from './billing';
+import type {Clocks} from './clocks';
+import type {Display} from './display';
+import type {FileSystem} from './fileSystem';
+import type {KeyValueStore} from './keyValueStore';
+import type {Lifecycle} from './lifecycle';
+import type {Locale} from './locale';
+import type {PdfRenderer} from './pdfRenderer';
+import type {Permissions} from './permissions';
+import type {Sharing} from './sharing';
+
+/** Every device capability. An entry point passes one implementation of each to `App`. */
+export interface Adapters {
+  archives: Archives;
+  audio: AudioDevice;
+  billing: Billing;
+  clocks: Clocks;
+  display: Display;
+  fileSystem: FileSystem;
+  keyValueStore: KeyValueStore;
+  lifecycle: Lifecycle;
+  locale: Locale;
+  pdfRenderer: PdfRenderer;
+  permissions: Permissions;
+  sharing: Sharing;
+}

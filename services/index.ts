@@ -1,0 +1,55 @@
+import type {Adapters} from '../platform';
+import {type AudioSessionManager, createAudioSessionManager} from './audio';
+import {type BillingService, createBillingService} from './billing';
+import {type ClockService, createClockService} from './clock';
+import {createDisplayService, type DisplayService} from './display';
+import {createLogService, type LogService} from './log';
+import {createLtcOutputService, type LtcOutputService} from './ltcOutput';
+import {createPermissionService, type PermissionService} from './permissions';
+import {createProjectRepository, createProjectService, type ProjectService} from './projects';
+import {createSettingsService, type SettingsService} from './settings';
+import {createSlateService, type SlateService} from './slate';
+import {openStorage, type RecordStore} from './storage';
+
+export interface Services {
+  audio: AudioSessionManager;
+  billing: BillingService;
+  clock: ClockService;
+  display: DisplayService;
+  log: LogService;
+  ltcOutput: LtcOutputService;
+  permissions: PermissionService;
+  projects: ProjectService;
+  records: RecordStore;
+  settings: SettingsService;
+  slate: SlateService;
+}
+
+/** Opens storage and connects the services. It reads no log, so its duration does not grow with one. */
+export async function createServices(adapters: Adapters): Promise<Services> {
+  const {clocks, fileSystem, lifecycle} = adapters;
+  const records = await openStorage(adapters.keyValueStore);
+  const [settings, clock, repository, billing] = await Promise.all([
+    createSettingsService(records),
+    createClockService({clocks, lifecycle, records}),
+    createProjectRepository(records),
+    createBillingService({billing: adapters.billing, clocks, lifecycle, records}),
+  ]);
+  const projects = createProjectService({repository, records, fileSystem, clocks});
+  const log = await createLogService({repository, records, fileSystem, clocks, clock});
+  const audio = createAudioSessionManager({device: adapters.audio, clocks, lifecycle, settings});
+  const permissions = createPermissionService(adapters.permissions, lifecycle);
+  return {
+    audio,
+    billing,
+    clock,
+    display: createDisplayService(adapters.display, lifecycle),
+    log,
+    ltcOutput: createLtcOutputService({audio, clock, projects, settings}),
+    permissions,
+    projects,
+    records,
+    settings,
+    slate: createSlateService({clocks, clock, log, audio}),
+  };
+}
