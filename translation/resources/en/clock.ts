@@ -1,0 +1,51 @@
+export default {
+  noProject: 'Create a project to log',
+  lastEntry: 'Last entry',
+  nothingLogged: 'Your last entry will appear here',
+  editScene: 'Scene {{scene}}, change',
+  editTake: 'Take {{take}}, change',
+  sceneHint: 'A new scene starts at take 1. A scene you have slated continues after its last take.',
+  slatedScenes: 'Back to a slated scene',
+  actions: {clap: 'Clap', note: 'Note', voice: 'Voice', marker: 'Marker', ltc: 'LTC out'},
+  pill: {
+    phone: 'Phone clock',
+    manual: 'Offset {{offset}}',
+    jammedNow: 'Jammed just now',
+    jammed: 'Jammed {{duration}} ago',
+  },
+  source: {
+    title: 'Timecode source',
+    label: 'Source',
+    names: {
+      phone: 'Phone clock',
+      manual: 'Phone clock with offset',
+      jammedCamera: 'Jammed by camera',
+      jammedLtc: 'Jammed by cable',
+      jammedTyped: 'Jammed by hand',
+    },
+    difference: 'From phone time',
+    lastJam: 'Last jam',
+    justNow: 'Just now',
+    ago: '{{duration}} ago',
+    pulldownHint:
+      'At this frame rate, timecode falls 3.6 seconds an hour behind the time of day, exactly as it does in the camera.',
+    usePhoneClock: 'Use phone clock',
+    resetQuestion:
+      'Timecode will jump to the phone’s time, and will no longer match devices that were synced with it.',
+    resetConfirm: 'Switch',
+    resetDone: 'Timecode follows the phone clock',
+    syncTools: 'Sync tools',
+  },
+  notices: {
+    phoneTimeChanged: 'The phone’s time changed. Timecode kept running without a jump.',
+    renewed: 'New shoot day: timecode was set from the phone clock and moved by {{offset}}.',
+    dismiss: 'OK',
+    rejam: 'Re-jam',
+    rejamReasons: {
+      reboot: 'The phone restarted after the last jam. Re-jam to be sure of the frame.',
+      frameRate: 'The last jam was at another frame rate. Re-jam for this project.',
+      age: 'The last jam was more than 4 hours ago. Re-jam to stay on the frame.',
+      drift: 'The phone may have drifted by more than a frame. Re-jam to stay on the frame.',
+    },
+  },
+};
