@@ -1,0 +1,123 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import type {Timestamp} from '../../models';
+import {formatFrameRate} from '../../services/timecode';
+import {layout} from '../../stylesheets';
+import {AppText, Hint} from '../generic/AppText';
+import {Button} from '../generic/Button';
+import {ListRow} from '../generic/ListRow';
+import {useRootNavigation} from '../generic/navigation';
+import {Page} from '../generic/Page';
+import {Pill, PillButton} from '../generic/Pill';
+import {RunningTimecode} from '../generic/RunningTimecode';
+import {useCurrentProject, useFrameRate, useServices} from '../generic/services';
+import {Touchable} from '../generic/Touchable';
+import {useIsCompact} from '../generic/useLayoutSize';
+import {useSheet} from '../generic/useSheet';
+import {EntryRow} from '../log/EntryRow';
+import {NoteSheet} from '../note/NoteSheet';
+import {CreateProjectSheet} from '../projects/CreateProjectSheet';
+import {PhoneTimeNotices} from './PhoneTimeNotices';
+import {RejamNotice} from './RejamNotice';
+import {SceneTakeControls} from './SceneTakeControls';
+import {SourceSheet} from './SourceSheet';
+import {getSourceLabel} from './sourceText';
+
+function LatestEntry(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useRootNavigation();
+  const entry = useStore(useServices().log.store, state => state.latestEntry);
+  return entry ? (
+    <Touchable onPress={() => navigation.navigate('Home', {screen: 'Log'})}>
+      <EntryRow entry={entry} figures={[t('clock.lastEntry')]} />
+    </Touchable>
+  ) : (
+    <ListRow tile="–" tileColor="secondaryText">
+      <Hint>{t('clock.nothingLogged')}</Hint>
+    </ListRow>
+  );
+}
+
+export function ClockScreen(): ReactNode {
+  const {t} = useTranslation();
+  const {clock} = useServices();
+  const navigation = useRootNavigation();
+  const project = useCurrentProject();
+  const frameRate = useFrameRate();
+  const isCompact = useIsCompact();
+  const sourceLabel = useStore(clock.store, ({sync}) => getSourceLabel(sync, frameRate, t));
+  const sourceSheet = useSheet();
+  const createSheet = useSheet();
+  const noteSheet = useSheet<Timestamp>();
+  const actionProps = {
+    variant: 'secondary',
+    size: isCompact ? 'regular' : 'large',
+    isDisabled: !project,
+    style: layout.fill,
+  } as const;
+
+  return (
+    <>
+      <Page
+        footer={
+          <Button
+            size={isCompact ? 'large' : 'huge'}
+            icon={Clapperboard}
+            label={t('clock.actions.clap')}
+            isDisabled={!project}
+            onPress={() => navigation.navigate('Clap')}
+          />
+        }>
+        <View style={isCompact && styles.compactDisplay}>
+          <AppText variant="title" numberOfLines={2} style={layout.centeredText}>
+            {project?.name ?? t('clock.noProject')}
+          </AppText>
+          <RunningTimecode />
+          <View style={[layout.wrap, layout.centered]}>
+            <Pill isFilled label={formatFrameRate(frameRate)} />
+            <PillButton label={sourceLabel} onPress={() => sourceSheet.openSheet()} />
+          </View>
+        </View>
+        <PhoneTimeNotices />
+        <RejamNotice />
+        {project ? (
+          <View style={!isCompact && layout.stack}>
+            <SceneTakeControls project={project} />
+            <LatestEntry />
+          </View>
+        ) : (
+          <Button label={t('projects.create')} onPress={createSheet.openSheet} />
+        )}
+        <View style={[layout.stack, styles.actions]}>
+          <View style={layout.columns}>
+            <Button
+              {...actionProps}
+              icon={Pencil}
+              label={t('clock.actions.note')}
+              onPress={() => noteSheet.openSheet(clock.createTimestamp(frameRate))}
+            />
+          </View>
+        </View>
+      </Page>
+      <SourceSheet key={sourceSheet.key} {...sourceSheet.controls} />
+      <CreateProjectSheet key={createSheet.key} {...createSheet.controls} />
+      {project && noteSheet.subject && (
+        <NoteSheet
+          key={noteSheet.key}
+          project={project}
+          timestamp={noteSheet.subject}
+          {...noteSheet.controls}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactDisplay: {marginVertical: -10},
+  actions: {marginTop: 'auto'},
+});

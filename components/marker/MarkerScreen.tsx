@@ -1,0 +1,88 @@
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {LoggedMarker, MarkerType} from '../../services/log';
+import {layout} from '../../stylesheets';
+import {SceneTakeControls} from '../clock/SceneTakeControls';
+import {Hint} from '../generic/AppText';
+import {Button, type ButtonProps} from '../generic/Button';
+import {Counter, Tile} from '../generic/Counter';
+import {FailureNotice} from '../generic/FailureNotice';
+import {Notice} from '../generic/Notice';
+import {Page} from '../generic/Page';
+import {RunningTimecode} from '../generic/RunningTimecode';
+import {useCurrentProject, useServices} from '../generic/services';
+import {useAction} from '../generic/useAction';
+import {useIsCompact} from '../generic/useLayoutSize';
+import {useWakeLock} from '../generic/useWakeLock';
+import {ENTRY_ICONS} from '../log/EntryRow';
+import {getLoggedMessage} from '../log/entryText';
+
+export function MarkerScreen(): ReactNode {
+  const {t} = useTranslation();
+  const {log} = useServices();
+  const project = useCurrentProject();
+  const isCompact = useIsCompact();
+  const action = useAction();
+  const [marker, setMarker] = useState<LoggedMarker | null>(null);
+  useWakeLock();
+  if (!project) {
+    return null;
+  }
+  const projectId = project.id;
+
+  function getButtonProps(type: MarkerType): ButtonProps {
+    return {
+      icon: ENTRY_ICONS[type],
+      label: t(`log.types.${type}`),
+      onPress: () => action.runTask(() => log.logMarker(projectId, type).then(setMarker)),
+    };
+  }
+
+  function undoMarker(loggedMarker: LoggedMarker): void {
+    setMarker(null);
+    void action.runTask(() => log.undoMarker(loggedMarker));
+  }
+
+  const counterButtonProps = {
+    variant: 'secondary',
+    size: isCompact ? 'regular' : 'large',
+    style: layout.fill,
+  } as const;
+  const footer = (
+    <>
+      <FailureNotice action={action} />
+      {marker && !action.failure && (
+        <Notice
+          tone="success"
+          message={getLoggedMessage(marker.entry, t)}
+          action={{label: t('common.undo'), onPress: () => undoMarker(marker)}}
+        />
+      )}
+      <View style={layout.columns}>
+        <Button {...counterButtonProps} {...getButtonProps('nextChapter')} />
+        <Button {...counterButtonProps} {...getButtonProps('nextPart')} />
+      </View>
+      <Button
+        variant="success"
+        size={isCompact ? 'large' : 'huge'}
+        {...getButtonProps('goodTake')}
+      />
+    </>
+  );
+  return (
+    <Page title={t('clock.actions.marker')} footer={footer}>
+      <RunningTimecode />
+      <SceneTakeControls project={project} />
+      <View style={layout.columns}>
+        <Tile>
+          <Counter label={t('common.chapter')} value={String(project.chapter)} />
+        </Tile>
+        <Tile>
+          <Counter label={t('common.part')} value={String(project.part)} />
+        </Tile>
+      </View>
+      <Hint>{t('log.markerHint')}</Hint>
+    </Page>
+  );
+}

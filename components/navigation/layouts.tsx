@@ -1,0 +1,36 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../generic/Button';
+import {Header} from '../generic/Header';
+import {useRootNavigation} from '../generic/navigation';
+import {ScreenFrame} from '../generic/ScreenFrame';
+
+interface LayoutProps {
+  route: {name: string};
+  children: ReactElement;
+}
+
+function BackButton(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      color="onNavigationBar"
+      label={t('common.back')}
+      onPress={useRootNavigation().goBack}
+    />
+  );
+}
+
+export function renderStackLayout({children}: LayoutProps): ReactElement {
+  return <ScreenFrame header={<Header left={<BackButton />} />}>{children}</ScreenFrame>;
+}
+
+export function renderTabLayout({children}: LayoutProps): ReactElement {
+  return (
+    <ScreenFrame hasTabBar header={<Header />}>
+      {children}
+    </ScreenFrame>
+  );
+}
