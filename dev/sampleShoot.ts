@@ -86,13 +86,14 @@ export function createSampleShoot({entryCount, frameRate = '25', seed = 1}: Samp
     if (project.currentTake >= random.getInteger(3, 9)) {
       setupCount++;
       project.currentScene = `${10 + Math.floor(setupCount / 3)}${['', 'A', 'B'][setupCount % 3]}`;
-      project.currentTake = 0;
+      project.currentTake = 1;
       const isNewChapter = setupCount % 3 === 0;
       project.chapter += Number(isNewChapter);
       project.part = isNewChapter ? 1 : project.part + 1;
       appendEntry(isNewChapter ? 'nextChapter' : 'nextPart');
+    } else {
+      project.currentTake++;
     }
-    project.currentTake++;
     appendEntry('clap', {clapNumber: ++project.clapCounter});
     while (random.getUniform() < 0.45) {
       appendEntry('note', {text: random.pickItem(NOTE_TEXTS)});
