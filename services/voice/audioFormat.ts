@@ -1,10 +1,15 @@
-import {PRE_ROLL_RANGE_SEC} from '../../models';
-
-export const VOICE_SAMPLE_RATE = 48_000;
-export const SAMPLES_PER_MS = VOICE_SAMPLE_RATE / 1000;
 export const BYTES_PER_SAMPLE = 2;
-export const PCM_FULL_SCALE = 32_768;
 /** Counted from the press, so without the pre-roll. */
 export const MAX_RECORDING_SEC = 120;
-export const MAX_FILE_SAMPLE_COUNT =
-  (PRE_ROLL_RANGE_SEC.max + MAX_RECORDING_SEC) * VOICE_SAMPLE_RATE;
+
+/** Rounds to the nearest 16-bit value, and clips at full scale. */
+export function convertToPcm16(samples: Float32Array): Int16Array {
+  const sampleCount = samples.length;
+  const output = new Int16Array(sampleCount);
+  for (let index = 0; index < sampleCount; index++) {
+    // Truncating a positively biased value rounds it without a call, which is slow without a JIT.
+    const biased = samples[index] * 32_768 + 32_768.5;
+    output[index] = (biased < 0 ? 0 : biased > 65_535 ? 65_535 : biased | 0) - 32_768;
+  }
+  return output;
+}

@@ -1,9 +1,10 @@
 import type {Entry, FrameRate, Project} from '../../models';
+import {AUDIO_SAMPLE_RATE} from '../../platform/audio';
 import type {FileSystem} from '../../platform/fileSystem';
 import {formatLocalDate} from '../log';
 import {escapeMarkup} from '../markup';
 import {getFrameRate, getRateProperties} from '../timecode';
-import {BYTES_PER_SAMPLE, VOICE_SAMPLE_RATE} from './audioFormat';
+import {BYTES_PER_SAMPLE} from './audioFormat';
 
 // Hermes has `TextEncoder`, but React Native's type declarations omit it.
 declare const TextEncoder: new () => {encode(text: string): Uint8Array};
@@ -41,7 +42,7 @@ function encodeUtf8(text: string): Uint8Array {
 /** Rounds up, because readers floor the sample count back to a frame. */
 function computeTimeReference(frameIndex: number, frameRate: FrameRate): number {
   const {numerator, denominator} = getRateProperties(frameRate);
-  return Math.ceil((frameIndex * VOICE_SAMPLE_RATE * denominator) / numerator);
+  return Math.ceil((frameIndex * AUDIO_SAMPLE_RATE * denominator) / numerator);
 }
 
 function formatElements(values: Record<string, string | number | undefined>): string {
@@ -56,9 +57,9 @@ function encodeIxml({project, entry}: WavMetadata, timeReference: number): Uint8
   const speed = formatElements({
     TIMECODE_RATE: `${numerator}/${denominator}`,
     TIMECODE_FLAG: isDropFrame ? 'DF' : 'NDF',
-    FILE_SAMPLE_RATE: VOICE_SAMPLE_RATE,
+    FILE_SAMPLE_RATE: AUDIO_SAMPLE_RATE,
     AUDIO_BIT_DEPTH: BYTES_PER_SAMPLE * 8,
-    TIMESTAMP_SAMPLE_RATE: VOICE_SAMPLE_RATE,
+    TIMESTAMP_SAMPLE_RATE: AUDIO_SAMPLE_RATE,
     TIMESTAMP_SAMPLES_SINCE_MIDNIGHT_HI: Math.floor(timeReference / UINT32_RANGE),
     TIMESTAMP_SAMPLES_SINCE_MIDNIGHT_LO: timeReference % UINT32_RANGE,
   });
@@ -98,8 +99,8 @@ export function createWavHeader(metadata: WavMetadata, sampleCount: number): Uin
   writeChunkHeader('fmt ', FMT_OFFSET, FMT_SIZE);
   view.setUint16(FMT_OFFSET, 1, true); // Format: integer PCM.
   view.setUint16(FMT_OFFSET + 2, 1, true); // Channel count.
-  view.setUint32(FMT_OFFSET + 4, VOICE_SAMPLE_RATE, true);
-  view.setUint32(FMT_OFFSET + 8, VOICE_SAMPLE_RATE * BYTES_PER_SAMPLE, true);
+  view.setUint32(FMT_OFFSET + 4, AUDIO_SAMPLE_RATE, true);
+  view.setUint32(FMT_OFFSET + 8, AUDIO_SAMPLE_RATE * BYTES_PER_SAMPLE, true);
   view.setUint16(FMT_OFFSET + 12, BYTES_PER_SAMPLE, true);
   view.setUint16(FMT_OFFSET + 14, BYTES_PER_SAMPLE * 8, true);
 
