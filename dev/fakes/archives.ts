@@ -41,7 +41,7 @@ export function createDevArchives(fileSystem: DevFileSystem): Archives {
       });
       return members;
     },
-    async extractArchive(archivePath, outputDirectory, onProgress, memberPaths?: string[]) {
+    async extractArchive(archivePath, outputDirectory, onProgress, memberPaths) {
       const selectedPaths = memberPaths && new Set(memberPaths);
       const members = Object.entries(
         unzipSync(await fileSystem.readBytes(archivePath), {

@@ -1,4 +1,4 @@
-import {toSingleLine} from './escaping';
+import {toSingleLine} from './singleLine';
 import type {ExportLabels} from './labels';
 import type {ExportEntry} from './request';
 

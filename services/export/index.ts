@@ -5,3 +5,4 @@ export {filterShootDays} from './plan';
 export * from './request';
 export * from './summary';
 export {buildExportFiles} from './textFiles';
+export type {ExportPreferences} from './preferences';

@@ -1,7 +1,7 @@
 import type {EntryType} from '../../models';
 import {forEachInTimeSlices} from '../concurrency';
 import {formatEntryAttributes, formatEntryType, formatSceneAndTake, joinParts} from './entryText';
-import {toSingleLine} from './escaping';
+import {toSingleLine} from './singleLine';
 import type {ExportLabels} from './labels';
 import type {TimelineEvent} from './timeline';
 

@@ -2,7 +2,7 @@ import type {FrameRate} from '../../models';
 import {forEachInTimeSlices} from '../concurrency';
 import {createGoodClapMatcher, type ShootDay, splitShootDays} from '../log';
 import {getFrameRate} from '../timecode';
-import {toSingleLine} from './escaping';
+import {toSingleLine} from './singleLine';
 import {DEFAULT_EXPORT_LABELS, type ExportLabels} from './labels';
 import type {ClapAlignment, CsvDelimiter, DateRange, ExportRequest} from './request';
 import {alignByClap, alignByTimecode, type Timeline, type TimelineEvent} from './timeline';

@@ -1,10 +1,8 @@
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Locale} from '../../platform/locale';
-import type {RecordStore} from '../storage';
+import {EXPORT_PREFERENCES_KEY, type RecordStore} from '../storage';
 import {CSV_DELIMITERS, EXPORT_FORMATS} from './request';
-
-const EXPORT_PREFERENCES_KEY = 'exportPreferences';
 
 const preferencesSchema = z.object({
   format: z.enum(EXPORT_FORMATS),

@@ -18,7 +18,7 @@ export type TextExportFormat = Exclude<ExportFormat, 'pdf' | 'editorPackage'>;
 export const CSV_DELIMITERS = [',', ';'] as const;
 export type CsvDelimiter = (typeof CSV_DELIMITERS)[number];
 
-export type ExportEntry = Omit<Entry, 'sequenceNumber'> & {offsetMs?: number};
+export type ExportEntry = Omit<Entry, 'sequenceNumber'>;
 
 /** Inclusive shoot days, as `YYYY-MM-DD`. */
 export interface DateRange {

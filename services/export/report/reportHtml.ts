@@ -1,6 +1,6 @@
 import type {ProgressListener} from '../../../platform/archives';
 import {forEachInTimeSlices} from '../../concurrency';
-import {countTotals} from '../../log';
+import {countTotals, formatShootDate} from '../../log';
 import {escapeMarkup} from '../../markup';
 import {formatFrameRate, formatTimecode} from '../../timecode';
 import {formatEntryAttributes, formatEntryType, formatLabelled, formatSeconds} from '../entryText';
@@ -12,16 +12,6 @@ import {renderItems} from '../writers/writer';
 import {REPORT_STYLES} from './reportStyles';
 
 const DAY_END = '</td></tr></tbody></table>';
-
-function formatDate(date: string, {languageTag}: ExportPlan, weekday?: 'long'): string {
-  return new Date(date).toLocaleDateString(languageTag, {
-    weekday,
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-  });
-}
 
 /** Omits a pair whose value is empty. */
 function renderDefinitions(className: string, pairs: [string, string | number][]): string {
@@ -39,7 +29,7 @@ function renderHeader(plan: ExportPlan): string {
   const {report} = labels;
   const entries = events.map(({entry}) => entry);
   const totals = countTotals(entries);
-  const dates = getBoundaryDates(events).map(date => formatDate(date, plan));
+  const dates = getBoundaryDates(events).map(date => formatShootDate(date, plan.languageTag));
   return (
     `<p class="title">${escapeMarkup(report.title)}</p>` +
     `<h1><bdi>${escapeMarkup(plan.project.name)}</bdi></h1>` +
@@ -88,7 +78,7 @@ function renderRow(cells: string[]): string {
  */
 function renderDayStart(date: string, plan: ExportPlan): string {
   const {report, scene, take} = plan.labels;
-  const heading = `<h2>${escapeMarkup(formatDate(date, plan, 'long'))}</h2>`;
+  const heading = `<h2>${escapeMarkup(formatShootDate(date, plan.languageTag))}</h2>`;
   const columns = renderRow(
     [report.timecode, report.type, scene, take, report.text].map(escapeMarkup),
   );

@@ -1,5 +1,5 @@
+import {removeInvalidCharacters} from '../../markup';
 import {formatTimecode} from '../../timecode';
-import {removeInvalidCharacters} from '../escaping';
 import type {ExportPlan} from '../plan';
 import type {CsvDelimiter} from '../request';
 import type {TimelineEvent} from '../timeline';

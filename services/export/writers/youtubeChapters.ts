@@ -1,6 +1,6 @@
 import {convertFramesToMs} from '../../timecode';
 import {formatLabelled, formatSeconds} from '../entryText';
-import {toSingleLine} from '../escaping';
+import {toSingleLine} from '../singleLine';
 import type {ExportPlan} from '../plan';
 import type {Timeline, TimelineEvent} from '../timeline';
 import {renderItems, type TextWriter} from './writer';
