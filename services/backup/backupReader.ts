@@ -69,7 +69,7 @@ export async function readBackup(
   archive: BackupArchive,
   onProgress: ProgressListener,
 ): Promise<BackupContent> {
-  const {project, entryFileCount} = await readManifest(archive);
+  const {project, entryCount, entryFileCount} = await readManifest(archive);
   await archive.extractMembers(scaleProgress(onProgress, 0, EXTRACTION_PROGRESS_FRACTION));
 
   const onReadProgress = scaleProgress(onProgress, EXTRACTION_PROGRESS_FRACTION, 1);
@@ -91,6 +91,10 @@ export async function readBackup(
     }
     assertEntryCount(entries.length);
     onReadProgress((fileIndex + 1) / entryFileCount);
+  }
+  if (entries.length !== entryCount) {
+    const message = `entryCount must equal the ${entries.length} entries read, received ${entryCount}`;
+    throw new BackupError('invalidMember', message, MANIFEST_PATH);
   }
   return {project: {...project, ...UNASSIGNED_PROJECT_FIELDS}, entries};
 }
