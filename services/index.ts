@@ -3,11 +3,13 @@ import {type AudioSessionManager, createAudioSessionManager} from './audio';
 import {type BillingService, createBillingService} from './billing';
 import {type ClockService, createClockService} from './clock';
 import {createDisplayService, type DisplayService} from './display';
+import {createExportService, type ExportService} from './export';
 import {createLogService, type LogService} from './log';
 import {createLtcOutputService, type LtcOutputService} from './ltcOutput';
 import {createPermissionService, type PermissionService} from './permissions';
 import {createProjectRepository, createProjectService, type ProjectService} from './projects';
 import {createSettingsService, type SettingsService} from './settings';
+import {createSharingService} from './sharing';
 import {createSlateService, type SlateService} from './slate';
 import {openStorage, type RecordStore} from './storage';
 
@@ -16,6 +18,7 @@ export interface Services {
   billing: BillingService;
   clock: ClockService;
   display: DisplayService;
+  exports: ExportService;
   log: LogService;
   ltcOutput: LtcOutputService;
   permissions: PermissionService;
@@ -27,7 +30,7 @@ export interface Services {
 
 /** Opens storage and connects the services. It reads no log, so its duration does not grow with one. */
 export async function createServices(adapters: Adapters): Promise<Services> {
-  const {clocks, fileSystem, lifecycle} = adapters;
+  const {clocks, fileSystem, lifecycle, locale, pdfRenderer} = adapters;
   const records = await openStorage(adapters.keyValueStore);
   const [settings, clock, repository, billing] = await Promise.all([
     createSettingsService(records),
@@ -39,11 +42,13 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const log = await createLogService({repository, records, fileSystem, clocks, clock});
   const audio = createAudioSessionManager({device: adapters.audio, clocks, lifecycle, settings});
   const permissions = createPermissionService(adapters.permissions, lifecycle);
+  const sharing = createSharingService(adapters);
   return {
     audio,
     billing,
     clock,
     display: createDisplayService(adapters.display, lifecycle),
+    exports: await createExportService({fileSystem, pdfRenderer, locale, records, sharing}),
     log,
     ltcOutput: createLtcOutputService({audio, clock, projects, settings}),
     permissions,

@@ -1,11 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import List from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
-import Trash from 'lucide-react-native/icons/trash';
 import {type ReactNode, useCallback, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import type {Entry} from '../../models';
 import {createLogView, type LogState} from '../../services/log';
 import {layout, PAGE_PADDING} from '../../stylesheets';
@@ -14,21 +12,19 @@ import {FailureNotice} from '../generic/FailureNotice';
 import {InvalidRecordsNotice} from '../generic/InvalidRecordsNotice';
 import {ListTotals} from '../generic/ListRow';
 import {useRootNavigation} from '../generic/navigation';
-import {Notice} from '../generic/Notice';
 import {Spinner} from '../generic/Progress';
 import {useFocusedStore, useServices} from '../generic/services';
 import {useAction} from '../generic/useAction';
 import {useSheet} from '../generic/useSheet';
 import {EntrySheet} from './EntrySheet';
-import {getEntryName} from './entryText';
 import {EMPTY_FILTER, type FilterInput, LogFilters, TYPE_FILTERS} from './LogFilters';
 import {LogList} from './LogList';
+import {UndoNotices} from './UndoNotices';
 
 function ProjectLog({items}: Pick<LogState, 'items'>): ReactNode {
   const {t} = useTranslation();
   const {log} = useServices();
   const navigation = useRootNavigation();
-  const deletedEntries = useStore(log.undoStore, state => state.entries);
   const action = useAction();
   const entrySheet = useSheet<Entry>();
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -90,18 +86,7 @@ function ProjectLog({items}: Pick<LogState, 'items'>): ReactNode {
       <View style={styles.footer}>
         <InvalidRecordsNotice />
         <FailureNotice action={action} />
-        {deletedEntries.map(entry => (
-          <Notice
-            key={entry.id}
-            tone="warning"
-            icon={Trash}
-            message={t('log.deleted', {name: getEntryName(entry, t), timecode: entry.tcText})}
-            action={{
-              label: t('common.undo'),
-              onPress: () => action.runTask(() => log.restoreEntry(entry)),
-            }}
-          />
-        ))}
+        <UndoNotices />
         {rows.length > 0 && (
           <ListTotals
             totals={(['entryCount', 'clapCount', 'goodTakeCount'] as const).map(key =>

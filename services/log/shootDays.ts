@@ -43,11 +43,15 @@ export function splitShootDays<Item extends Pick<Entry, 'wallClock'>>(
 }
 
 /** Formats a `YYYY-MM-DD` date with its weekday. */
-export function formatShootDate(date: string, languageTag: string): string {
+export function formatShootDate(
+  date: string,
+  languageTag: string,
+  width: 'long' | 'short' = 'long',
+): string {
   return new Date(date).toLocaleDateString(languageTag, {
-    weekday: 'long',
+    weekday: width,
     day: 'numeric',
-    month: 'long',
+    month: width,
     year: 'numeric',
     timeZone: 'UTC',
   });
