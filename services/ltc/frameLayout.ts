@@ -2,7 +2,7 @@
 // Bytes 0-7 hold a timecode digit and its flags in the low nibble, from frame units up to hour tens,
 // and binary groups 1-8 (the user bits) in the high nibble. Bytes 8 and 9 are the sync word.
 import type {FrameRate} from '../../models';
-import {formatTimecode, getRateProperties, parseTimecode} from '../timecode';
+import {getLabelIndex, getRateProperties, parseTimecode} from '../timecode';
 
 export const BYTES_PER_FRAME = 10;
 export const BITS_PER_FRAME = 80;
@@ -40,7 +40,7 @@ export function parseUserBits(userBits: string): number {
 
 function writeField(bytes: Uint8Array, byteIndex: number, value: number): void {
   bytes[byteIndex] = value % 10;
-  bytes[byteIndex + 1] = (value - (value % 10)) / 10;
+  bytes[byteIndex + 1] = (value / 10) | 0;
 }
 
 /** Writes one frame into `bytes`. `frameIndex` counts frames at `wireRate` and wraps modulo one day. */
@@ -51,9 +51,12 @@ export function packFrame(
   userBits: number,
 ): void {
   const {nominalRate, isDropFrame} = getRateProperties(wireRate);
-  formatTimecode(frameIndex, wireRate)
-    .split(/[:;]/)
-    .forEach((field, fieldIndex) => writeField(bytes, 6 - 2 * fieldIndex, Number(field)));
+  const labelIndex = getLabelIndex(frameIndex, wireRate) | 0;
+  const totalSeconds = (labelIndex / nominalRate) | 0;
+  writeField(bytes, 0, labelIndex % nominalRate);
+  writeField(bytes, 2, totalSeconds % 60);
+  writeField(bytes, 4, ((totalSeconds / 60) | 0) % 60);
+  writeField(bytes, 6, (totalSeconds / 3600) | 0);
   if (isDropFrame) {
     bytes[1] |= DROP_FRAME_MASK;
   }
