@@ -38,7 +38,7 @@ export function createEntryDeletion(
         await records.removeRecords([getEntryKey(entryId)]);
         const project = findProject(repository.store.getState(), projectId);
         if (project) {
-          await repository.commitDeletion({project: clearDeletionRecord(project, entryId)});
+          await repository.forceChanges({project: clearDeletionRecord(project, entryId)});
         }
       });
     } catch {
@@ -55,7 +55,7 @@ export function createEntryDeletion(
         ({id}) => id !== entry.id,
       );
       const deletedEntryIds = [...project.deletedEntryIds, entry.id];
-      await repository.commitDeletion({
+      await repository.forceChanges({
         project: {
           ...project,
           ...projectChanges,

@@ -4,6 +4,7 @@ import {forEachInTimeSlices} from '../concurrency';
 import {findProject, type ProjectRepository, selectCurrentProject} from '../projects';
 import {getEntryKey, getEntryKeyPrefix, type RecordStore} from '../storage';
 import {indexEntry, type IndexedEntry} from './logSearch';
+import {summarizeLog} from './logSummary';
 
 /** The log of the current project. */
 export interface LogState {
@@ -72,6 +73,17 @@ export async function createLogCache(
     store.setState({status: 'loaded', items, latestEntry: items.at(-1)?.entry ?? null});
   }
 
+  /** The stored summary is stale after a deletion on a full disk, and counts invalid records. */
+  async function repairSummary(): Promise<void> {
+    const {projectId, status, items} = store.getState();
+    const project = findProject(repository.store.getState(), projectId);
+    if (project && status === 'loaded' && project.entryCount !== items.length) {
+      await repository.forceChanges({
+        project: {...project, ...summarizeLog(items.map(item => item.entry))},
+      });
+    }
+  }
+
   async function runLoad(projectId: string, updates: ItemsUpdate[]): Promise<void> {
     try {
       const items: IndexedEntry[] = [];
@@ -81,6 +93,7 @@ export async function createLogCache(
       if (activeLoad?.updates === updates) {
         activeLoad = null;
         publishItems(updates.reduce((current, applyUpdate) => applyUpdate(current), items));
+        void repository.runExclusive(repairSummary);
       }
     } catch (error) {
       if (activeLoad?.updates === updates) {

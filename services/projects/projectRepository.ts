@@ -39,7 +39,7 @@ export interface ProjectRepository {
   /** Writes one transaction, then updates the store. */
   commitChanges(commit: Commit): Promise<void>;
   /** Updates the store even when the write fails, so that a deletion proceeds on a full disk. */
-  commitDeletion(commit: Commit): Promise<void>;
+  forceChanges(commit: Commit): Promise<void>;
 }
 
 export function selectProjects(state: ProjectState): Project[] {
@@ -121,7 +121,7 @@ export async function createProjectRepository(records: RecordStore): Promise<Pro
       await writeCommit(commit);
       publishCommit(commit);
     },
-    async commitDeletion(commit) {
+    async forceChanges(commit) {
       await writeCommit(commit).catch(() => undefined);
       publishCommit(commit);
     },

@@ -65,7 +65,7 @@ export function createProjectService({
   fileSystem,
   clocks,
 }: ProjectDependencies): ProjectService {
-  const {store, runExclusive, getProject, commitChanges, commitDeletion} = repository;
+  const {store, runExclusive, getProject, commitChanges, forceChanges} = repository;
 
   function createProjectId(): string {
     return `${Math.floor(clocks.getUtcMs()).toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
@@ -107,7 +107,7 @@ export function createProjectService({
     const entryKeys = await records.listKeys(getEntryKeyPrefix(projectId));
     await records.removeRecords([...entryKeys, getProjectKey(projectId)]);
     await runExclusive(() =>
-      commitDeletion({
+      forceChanges({
         index: {projectIds: store.getState().index.projectIds.filter(id => id !== projectId)},
       }),
     );
@@ -172,7 +172,7 @@ export function createProjectService({
     setArchived: (projectId, archived) => updateProject(projectId, () => ({archived})),
     async deleteProject(projectId) {
       await runExclusive(() =>
-        commitDeletion({project: {...getProject(projectId), isDeleted: true}}),
+        forceChanges({project: {...getProject(projectId), isDeleted: true}}),
       );
       await purgeProject(projectId);
     },
