@@ -15,6 +15,8 @@ import {MarkerScreen} from './marker/MarkerScreen';
 import {renderStackLayout, renderTabLayout} from './navigation/layouts';
 import {TabBar} from './navigation/TabBar';
 import {OnboardingScreen} from './onboarding/OnboardingScreen';
+import {PrivacyScreen, TermsScreen} from './paywall/LegalScreens';
+import {PaywallScreen} from './paywall/PaywallScreen';
 import {ProjectsScreen} from './projects/ProjectsScreen';
 import {SettingsScreen} from './settings/SettingsScreen';
 
@@ -59,8 +61,11 @@ export function AppNavigator(): ReactNode {
               component={ClapScreen}
               options={{...slideUp, gestureEnabled: false, autoHideHomeIndicator: true}}
             />
+            <Stack.Screen name="Paywall" component={PaywallScreen} options={slideUp} />
             <Stack.Group screenLayout={renderStackLayout}>
               <Stack.Screen name="Marker" component={MarkerScreen} />
+              <Stack.Screen name="Privacy" component={PrivacyScreen} />
+              <Stack.Screen name="Terms" component={TermsScreen} />
             </Stack.Group>
           </>
         )}

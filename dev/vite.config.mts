@@ -1,5 +1,6 @@
 import {transformAsync} from '@babel/core';
 import {defineConfig, type Plugin} from 'vite';
+import {createPdfPlugin} from './server/pdfPlugin';
 
 const workletsPlugin: Plugin = {
   name: 'worklets',
@@ -26,7 +27,7 @@ export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   cacheDir: '../.cache/vite',
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
-  plugins: [workletsPlugin],
+  plugins: [workletsPlugin, createPdfPlugin()],
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
   oxc: {jsx: {runtime: 'automatic'}},
   optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},

@@ -3,6 +3,7 @@ import type {AudioDevice} from './audio';
 import type {Billing} from './billing';
 import type {Clocks} from './clocks';
 import type {Display} from './display';
+import type {FilePicker} from './filePicker';
 import type {FileSystem} from './fileSystem';
 import type {KeyValueStore} from './keyValueStore';
 import type {Lifecycle} from './lifecycle';
@@ -10,6 +11,7 @@ import type {Locale} from './locale';
 import type {PdfRenderer} from './pdfRenderer';
 import type {Permissions} from './permissions';
 import type {Sharing} from './sharing';
+import type {Transcriber} from './transcription';
 
 /** Every device capability. An entry point passes one implementation of each to `App`. */
 export interface Adapters {
@@ -18,6 +20,7 @@ export interface Adapters {
   billing: Billing;
   clocks: Clocks;
   display: Display;
+  filePicker: FilePicker;
   fileSystem: FileSystem;
   keyValueStore: KeyValueStore;
   lifecycle: Lifecycle;
@@ -25,4 +28,5 @@ export interface Adapters {
   pdfRenderer: PdfRenderer;
   permissions: Permissions;
   sharing: Sharing;
+  transcriber: Transcriber;
 }

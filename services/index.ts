@@ -1,5 +1,6 @@
 import type {Adapters} from '../platform';
 import {type AudioSessionManager, createAudioSessionManager} from './audio';
+import {type BackupService, createBackupService} from './backup';
 import {type BillingService, createBillingService} from './billing';
 import {type ClockService, createClockService} from './clock';
 import {createDisplayService, type DisplayService} from './display';
@@ -12,9 +13,11 @@ import {createSettingsService, type SettingsService} from './settings';
 import {createSharingService} from './sharing';
 import {createSlateService, type SlateService} from './slate';
 import {openStorage, type RecordStore} from './storage';
+import {createVoiceService, type VoiceService} from './voice';
 
-export interface Services {
+export interface Services extends Pick<Adapters, 'lifecycle'> {
   audio: AudioSessionManager;
+  backup: BackupService;
   billing: BillingService;
   clock: ClockService;
   display: DisplayService;
@@ -26,6 +29,7 @@ export interface Services {
   records: RecordStore;
   settings: SettingsService;
   slate: SlateService;
+  voice: VoiceService;
 }
 
 /** Opens storage and connects the services. It reads no log, so its duration does not grow with one. */
@@ -45,10 +49,12 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const sharing = createSharingService(adapters);
   return {
     audio,
+    backup: createBackupService({...adapters, log, projects, records, sharing}),
     billing,
     clock,
     display: createDisplayService(adapters.display, lifecycle),
     exports: await createExportService({fileSystem, pdfRenderer, locale, records, sharing}),
+    lifecycle,
     log,
     ltcOutput: createLtcOutputService({audio, clock, projects, settings}),
     permissions,
@@ -56,5 +62,15 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     records,
     settings,
     slate: createSlateService({clocks, clock, log, audio}),
+    voice: await createVoiceService({
+      ...adapters,
+      records,
+      repository,
+      log,
+      clock,
+      settings,
+      audio,
+      permissions,
+    }),
   };
 }

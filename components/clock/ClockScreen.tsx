@@ -1,10 +1,8 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import type {Timestamp} from '../../models';
 import {formatFrameRate} from '../../services/timecode';
 import {layout} from '../../stylesheets';
 import {AppText, Hint} from '../generic/AppText';
@@ -19,13 +17,15 @@ import {Touchable} from '../generic/Touchable';
 import {useIsCompact} from '../generic/useLayoutSize';
 import {useSheet} from '../generic/useSheet';
 import {EntryRow} from '../log/EntryRow';
-import {NoteSheet} from '../note/NoteSheet';
+import {OfflineWarning} from '../paywall/SubscriptionNotices';
 import {CreateProjectSheet} from '../projects/CreateProjectSheet';
+import {ClockActions} from './ClockActions';
 import {PhoneTimeNotices} from './PhoneTimeNotices';
 import {RejamNotice} from './RejamNotice';
 import {SceneTakeControls} from './SceneTakeControls';
 import {SourceSheet} from './SourceSheet';
 import {getSourceLabel} from './sourceText';
+import {useOpenSyncTools} from './SyncToolsButton';
 
 function LatestEntry(): ReactNode {
   const {t} = useTranslation();
@@ -50,15 +50,9 @@ export function ClockScreen(): ReactNode {
   const frameRate = useFrameRate();
   const isCompact = useIsCompact();
   const sourceLabel = useStore(clock.store, ({sync}) => getSourceLabel(sync, frameRate, t));
+  const openSyncTools = useOpenSyncTools();
   const sourceSheet = useSheet();
   const createSheet = useSheet();
-  const noteSheet = useSheet<Timestamp>();
-  const actionProps = {
-    variant: 'secondary',
-    size: isCompact ? 'regular' : 'large',
-    isDisabled: !project,
-    style: layout.fill,
-  } as const;
 
   return (
     <>
@@ -83,7 +77,8 @@ export function ClockScreen(): ReactNode {
           </View>
         </View>
         <PhoneTimeNotices />
-        <RejamNotice />
+        <RejamNotice onRejam={openSyncTools} />
+        <OfflineWarning />
         {project ? (
           <View style={!isCompact && layout.stack}>
             <SceneTakeControls project={project} />
@@ -92,32 +87,14 @@ export function ClockScreen(): ReactNode {
         ) : (
           <Button label={t('projects.create')} onPress={createSheet.openSheet} />
         )}
-        <View style={[layout.stack, styles.actions]}>
-          <View style={layout.columns}>
-            <Button
-              {...actionProps}
-              icon={Pencil}
-              label={t('clock.actions.note')}
-              onPress={() => noteSheet.openSheet(clock.createTimestamp(frameRate))}
-            />
-          </View>
-        </View>
+        <ClockActions />
       </Page>
       <SourceSheet key={sourceSheet.key} {...sourceSheet.controls} />
       <CreateProjectSheet key={createSheet.key} {...createSheet.controls} />
-      {project && noteSheet.subject && (
-        <NoteSheet
-          key={noteSheet.key}
-          project={project}
-          timestamp={noteSheet.subject}
-          {...noteSheet.controls}
-        />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   compactDisplay: {marginVertical: -10},
-  actions: {marginTop: 'auto'},
 });

@@ -8,6 +8,7 @@ import {Sheet} from '../generic/Sheet';
 import type {SheetControls} from '../generic/useSheet';
 import {PhoneClockButton} from './PhoneClockButton';
 import {SourceRows} from './SourceRows';
+import {SyncToolsButton} from './SyncToolsButton';
 
 export function SourceSheet(controls: SheetControls): ReactNode {
   const {t} = useTranslation();
@@ -15,6 +16,7 @@ export function SourceSheet(controls: SheetControls): ReactNode {
   const footer = (
     <>
       <PhoneClockButton onDone={controls.onClose} />
+      <SyncToolsButton onPress={controls.onClose} />
     </>
   );
   return (

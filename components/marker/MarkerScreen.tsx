@@ -17,12 +17,14 @@ import {useIsCompact} from '../generic/useLayoutSize';
 import {useWakeLock} from '../generic/useWakeLock';
 import {ENTRY_ICONS} from '../log/EntryRow';
 import {getLoggedMessage} from '../log/entryText';
+import {useProGate} from '../paywall/useProGate';
 
 export function MarkerScreen(): ReactNode {
   const {t} = useTranslation();
   const {log} = useServices();
   const project = useCurrentProject();
   const isCompact = useIsCompact();
+  const {requirePro} = useProGate();
   const action = useAction();
   const [marker, setMarker] = useState<LoggedMarker | null>(null);
   useWakeLock();
@@ -35,7 +37,8 @@ export function MarkerScreen(): ReactNode {
     return {
       icon: ENTRY_ICONS[type],
       label: t(`log.types.${type}`),
-      onPress: () => action.runTask(() => log.logMarker(projectId, type).then(setMarker)),
+      onPress: () =>
+        requirePro(() => action.runTask(() => log.logMarker(projectId, type).then(setMarker))),
     };
   }
 

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {PRE_ROLL_RANGE_SEC, type Settings} from '../../models';
 import {PERMISSION_NAMES} from '../../services/permissions';
+import {SyncToolsButton} from '../clock/SyncToolsButton';
 import {Hint} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {FailureNotice} from '../generic/FailureNotice';
@@ -11,6 +12,8 @@ import {Page} from '../generic/Page';
 import {Section, Stepper, SwitchRow, ValueRow} from '../generic/Rows';
 import {useServices} from '../generic/services';
 import {useAction} from '../generic/useAction';
+import {LegalLinks} from '../paywall/LegalScreens';
+import {SubscriptionSection} from '../paywall/SubscriptionSection';
 import {FrameRateField} from '../projects/FrameRateField';
 
 function PermissionsSection(): ReactNode {
@@ -62,6 +65,9 @@ export function SettingsScreen(): ReactNode {
           onChange={dropFrame => updateSettings({defaultDropFrame: dropFrame})}
         />
       </Section>
+      <Section title={t('common.timecode')}>
+        <SyncToolsButton />
+      </Section>
       <Section title={t('settings.voiceNotes')}>
         <Stepper
           label={t('settings.preRoll')}
@@ -72,9 +78,11 @@ export function SettingsScreen(): ReactNode {
         />
         <Hint>{t('settings.preRollHint')}</Hint>
       </Section>
+      <SubscriptionSection />
       <PermissionsSection />
       <Section title={t('settings.data')}>
         <Hint>{t('settings.dataHint')}</Hint>
+        <LegalLinks />
       </Section>
     </Page>
   );

@@ -1,16 +1,18 @@
 import {getLocales, getNumberFormatSettings} from 'react-native-localize';
 import type {Adapters} from '../../platform';
-import {createFakeBilling} from '../billing.fake';
 import {defineDevAction} from '../devControls';
 import {createDevArchives} from '../fakes/archives';
 import {createFakeLifecycle} from '../fakes/lifecycle';
 import {createBrowserAudioDevice} from './audio';
+import {createBrowserBilling} from './billing';
 import {createBrowserClocks} from './clocks';
 import {createBrowserDisplay} from './display';
+import {createBrowserFilePicker} from './filePicker';
 import {createBrowserPdfRenderer} from './pdfRenderer';
 import {createBrowserPermissions} from './permissions';
 import {createBrowserSharing} from './sharing';
 import {createBrowserStorage} from './storage';
+import {createBrowserTranscriber, defineMicrophoneSwitch} from './voice';
 
 export function createBrowserAdapters(): Adapters {
   const lifecycle = createFakeLifecycle();
@@ -18,12 +20,14 @@ export function createBrowserAdapters(): Adapters {
   defineDevAction('setForeground', null, lifecycle.setForeground);
   const clocks = createBrowserClocks(lifecycle);
   const {keyValueStore, fileSystem} = createBrowserStorage();
+  defineMicrophoneSwitch();
   return {
     archives: createDevArchives(fileSystem),
-    billing: createFakeBilling(clocks),
     audio: createBrowserAudioDevice(fileSystem, clocks),
+    billing: createBrowserBilling(clocks),
     clocks,
     display: createBrowserDisplay(),
+    filePicker: createBrowserFilePicker(fileSystem),
     fileSystem,
     keyValueStore,
     lifecycle,
@@ -34,5 +38,6 @@ export function createBrowserAdapters(): Adapters {
     pdfRenderer: createBrowserPdfRenderer(fileSystem),
     permissions: createBrowserPermissions(lifecycle),
     sharing: createBrowserSharing(fileSystem),
+    transcriber: createBrowserTranscriber(fileSystem),
   };
 }

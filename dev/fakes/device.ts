@@ -4,11 +4,13 @@ import {createFakeBilling} from '../billing.fake';
 import {createDevArchives} from './archives';
 import {createSimulatedAudioDevice} from './audioDevice';
 import {createFakeClocks, type FakeClocks} from './clocks';
+import {createDevFilePicker} from './filePicker';
 import {createDevFileSystem, type DevFileSystem} from './fileSystem';
 import {createMemoryKeyValueStore} from './keyValueStore';
 import {createFakeLifecycle, type FakeLifecycle} from './lifecycle';
 import {createDevPdfRenderer} from './pdfRenderer';
 import {createDevSharing} from './sharing';
+import {createScriptedTranscriber} from './transcriber';
 import {interceptMutations, type MutationInterceptor} from './writeFaults';
 
 interface FakeAdapters extends Adapters {
@@ -59,6 +61,7 @@ export function createFakeDevice(startTime = '2027-01-07T10:00:00Z'): FakeDevice
           setBrightnessOverride: brightness => Object.assign(display, {brightness}),
           setKeepAwake: isKeptAwake => Object.assign(display, {isKeptAwake}),
         },
+        filePicker: createDevFilePicker(fileSystem, async () => null),
         fileSystem,
         keyValueStore: interceptMutations(
           createMemoryKeyValueStore(device.storedValues),
@@ -73,6 +76,7 @@ export function createFakeDevice(startTime = '2027-01-07T10:00:00Z'): FakeDevice
           openSettings: async () => undefined,
         },
         sharing: createDevSharing(fileSystem, file => device.sharedFiles.push(file)),
+        transcriber: createScriptedTranscriber(),
       };
     },
   };
