@@ -40,7 +40,7 @@ export interface LtcSignalStatus {
   hasRateMismatch: boolean;
 }
 
-export interface LtcDecoder {
+interface LtcDecoder {
   /**
    * Consumes the next samples and returns the frames that they verify, in order. The frames do not
    * depend on the buffer sizes. A foreign nominal rate or drop-frame flag gives no frames; 23.976

@@ -1,8 +1,3 @@
-export {
-  createLtcDecoder,
-  type DecodedLtcFrame,
-  type LtcDecoder,
-  type LtcSignalStatus,
-} from './decoder';
+export {createLtcDecoder, type DecodedLtcFrame, type LtcSignalStatus} from './decoder';
 export {createLtcEncoder, type LtcEncoder} from './encoder';
 export {getLtcWireRate} from './wireRate';
