@@ -5,7 +5,6 @@ import {
   assertEntryCount,
   assertUnpackedSize,
   BACKUP_VERSION,
-  backupEntrySchema,
   getEntryFilePath,
   MANIFEST_PATH,
   manifestSchema,
@@ -13,7 +12,7 @@ import {
 
 /** In UTF-16 code units. Each file is encoded, decoded and parsed in one task of the JS thread. */
 const TARGET_ENTRY_FILE_LENGTH = 48_000;
-const ENTRY_FIELDS = Object.keys(backupEntrySchema.shape);
+const OMITTED_ENTRY_FIELDS = {id: undefined, projectId: undefined, sequenceNumber: undefined};
 
 /** Returns the size of every audio file that exists, by entry. */
 async function measureAudioFiles(
@@ -58,19 +57,16 @@ export async function writeBackup(
   let entryFileCount = 0;
   let lines = '';
   for (let index = 0; index < entries.length; index++) {
-    let entry = entries[index];
-    if (audioSizes.has(entry)) {
-      const audioPath = `audio/${index + 1}.wav`;
+    const entry = entries[index];
+    const audioPath = audioSizes.has(entry) ? `audio/${index + 1}.wav` : undefined;
+    if (audioPath) {
       await fileSystem.copyFile(
         `${fileSystem.dataDirectory}/${entry.audioPath}`,
         `${directory}/${audioPath}`,
       );
-      entry = {...entry, audioPath};
       onProgress(index / entries.length);
-    } else if (entry.audioPath !== undefined) {
-      entry = {...entry, audioPath: undefined};
     }
-    lines += `${lines && ',\n'}${JSON.stringify(entry, ENTRY_FIELDS)}`;
+    lines += `${lines && ',\n'}${JSON.stringify({...entry, ...OMITTED_ENTRY_FIELDS, audioPath})}`;
     if (lines.length >= TARGET_ENTRY_FILE_LENGTH || index === entries.length - 1) {
       await writeTextMember(getEntryFilePath(entryFileCount++), `[\n${lines}\n]\n`);
       lines = '';
