@@ -95,6 +95,22 @@ export class AppDriver {
     await this.closeSheetWith('Save');
   }
 
+  /** From Clock. */
+  async markGoodTake() {
+    await this.tapButton('Marker');
+    await this.tapButton('Good Take');
+    await expect(this.getButton('Undo')).toBeVisible();
+    await this.tapButton('Back');
+  }
+
+  async swipeBy(locator: Locator, distanceX, distanceY) {
+    await locator.hover();
+    const {x, y, width, height} = await locator.boundingBox();
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width / 2 + distanceX, y + height / 2 + distanceY, {steps: 12});
+    await this.page.mouse.up();
+  }
+
   /** Resolves to the file that `shareFile` sends to the share sheet. */
   async receiveSharedFile(shareFile) {
     const [download] = await Promise.all([
