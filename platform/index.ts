@@ -1,6 +1,7 @@
 import type {Archives} from './archives';
 import type {AudioDevice} from './audio';
 import type {Billing} from './billing';
+import type {CameraView} from './camera';
 import type {Clocks} from './clocks';
 import type {Display} from './display';
 import type {FilePicker} from './filePicker';
@@ -18,6 +19,7 @@ export interface Adapters {
   archives: Archives;
   audio: AudioDevice;
   billing: Billing;
+  CameraView: CameraView;
   clocks: Clocks;
   display: Display;
   filePicker: FilePicker;

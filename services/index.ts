@@ -15,7 +15,7 @@ import {createSlateService, type SlateService} from './slate';
 import {openStorage, type RecordStore} from './storage';
 import {createVoiceService, type VoiceService} from './voice';
 
-export interface Services extends Pick<Adapters, 'lifecycle'> {
+export interface Services extends Pick<Adapters, 'CameraView' | 'lifecycle'> {
   audio: AudioSessionManager;
   backup: BackupService;
   billing: BillingService;
@@ -51,6 +51,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     audio,
     backup: createBackupService({...adapters, log, projects, records, sharing}),
     billing,
+    CameraView: adapters.CameraView,
     clock,
     display: createDisplayService(adapters.display, lifecycle),
     exports: await createExportService({fileSystem, pdfRenderer, locale, records, sharing}),

@@ -5,6 +5,7 @@ import {IconButton} from '../generic/Button';
 import {Header} from '../generic/Header';
 import {useRootNavigation} from '../generic/navigation';
 import {ScreenFrame} from '../generic/ScreenFrame';
+import {ExportButton} from '../log/ExportButton';
 
 interface LayoutProps {
   route: {name: string};
@@ -27,9 +28,9 @@ export function renderStackLayout({children}: LayoutProps): ReactElement {
   return <ScreenFrame header={<Header left={<BackButton />} />}>{children}</ScreenFrame>;
 }
 
-export function renderTabLayout({children}: LayoutProps): ReactElement {
+export function renderTabLayout({route, children}: LayoutProps): ReactElement {
   return (
-    <ScreenFrame hasTabBar header={<Header />}>
+    <ScreenFrame hasTabBar header={<Header right={route.name === 'Log' && <ExportButton />} />}>
       {children}
     </ScreenFrame>
   );

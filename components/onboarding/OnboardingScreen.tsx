@@ -10,6 +10,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import {layout, useColors} from '../../stylesheets';
+import {RestoreButton} from '../backup/RestoreButton';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {FailureNotice} from '../generic/FailureNotice';
@@ -47,6 +48,7 @@ export function OnboardingScreen(): ReactNode {
         isBusy={action.isPending}
         onPress={() => action.runTask(() => projects.createProject(input))}
       />
+      <RestoreButton variant="plainInverse" />
     </>
   );
   return (

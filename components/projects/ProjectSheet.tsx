@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {areNamesEqual, type Project} from '../../models';
 import {selectCurrentProject} from '../../services/projects';
+import {BackupButton} from '../backup/BackupButton';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {FormFooter} from '../generic/Confirmation';
@@ -122,6 +123,7 @@ export function ProjectSheet({
         label={t('projects.rename')}
         onPress={() => setStep('rename')}
       />
+      <BackupButton project={project} />
       <Button
         variant="secondary"
         icon={project.archived ? ArchiveRestore : Archive}

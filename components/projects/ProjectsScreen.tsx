@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import type {Project} from '../../models';
 import {foldText} from '../../services/log';
 import {selectProjects} from '../../services/projects';
+import {RestoreButton} from '../backup/RestoreButton';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
@@ -60,6 +61,7 @@ export function ProjectsScreen(): ReactNode {
   const footer = (
     <>
       <FailureNotice action={action} />
+      <RestoreButton />
       <Button
         size="large"
         icon={Plus}

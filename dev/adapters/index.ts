@@ -5,9 +5,11 @@ import {createDevArchives} from '../fakes/archives';
 import {createFakeLifecycle} from '../fakes/lifecycle';
 import {createBrowserAudioDevice} from './audio';
 import {createBrowserBilling} from './billing';
+import {createBrowserCameraView} from './camera';
 import {createBrowserClocks} from './clocks';
 import {createBrowserDisplay} from './display';
 import {createBrowserFilePicker} from './filePicker';
+import {createMasterClock} from './masterClock';
 import {createBrowserPdfRenderer} from './pdfRenderer';
 import {createBrowserPermissions} from './permissions';
 import {createBrowserSharing} from './sharing';
@@ -25,6 +27,7 @@ export function createBrowserAdapters(): Adapters {
     archives: createDevArchives(fileSystem),
     audio: createBrowserAudioDevice(fileSystem, clocks),
     billing: createBrowserBilling(clocks),
+    CameraView: createBrowserCameraView(clocks, createMasterClock(clocks)),
     clocks,
     display: createBrowserDisplay(),
     filePicker: createBrowserFilePicker(fileSystem),

@@ -56,6 +56,7 @@ export function createFakeDevice(startTime = '2027-01-07T10:00:00Z'): FakeDevice
         archives: createDevArchives(fileSystem),
         audio: createSimulatedAudioDevice(clocks, fileSystem),
         billing: createFakeBilling(clocks),
+        CameraView: () => null,
         clocks,
         display: {
           setBrightnessOverride: brightness => Object.assign(display, {brightness}),
