@@ -19,6 +19,6 @@ export const archives: Archives = {
   createArchive: (sourceDirectory, archivePath, onProgress) =>
     runWithProgress(() => zip(sourceDirectory, archivePath, BEST_SPEED), onProgress),
   listMembers: archivePath => listContents(archivePath),
-  extractArchive: (archivePath, outputDirectory, onProgress, memberPaths?: string[]) =>
+  extractArchive: (archivePath, outputDirectory, onProgress, memberPaths) =>
     runWithProgress(() => unzip(archivePath, outputDirectory, {entries: memberPaths}), onProgress),
 };
