@@ -1,9 +1,11 @@
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {createCanvas, loadImage} from '@napi-rs/canvas';
+import {PNG} from 'pngjs';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const BRAND_COLOR = '#0672AE';
+const PNG_COLOR_TYPE_RGB = 2;
 const IOS_DIRECTORY = 'ios/Clapmark/Images.xcassets';
 const ANDROID_DIRECTORY = 'android/app/src/main/res';
 
@@ -36,8 +38,7 @@ const ICON_IMAGES: IconImage[] = [
 async function renderIcon(logoSvg: string, icon: IconImage): Promise<Buffer> {
   const {size, logoSize, backgroundColor} = icon;
   const canvas = createCanvas(size, size);
-  // The App Store rejects an icon that has an alpha channel.
-  const context = canvas.getContext('2d', {alpha: backgroundColor === undefined});
+  const context = canvas.getContext('2d');
   if (backgroundColor !== undefined) {
     context.fillStyle = backgroundColor;
     context.fillRect(0, 0, size, size);
@@ -45,7 +46,11 @@ async function renderIcon(logoSvg: string, icon: IconImage): Promise<Buffer> {
   const sizedSvg = logoSvg.replace('<svg', `<svg width="${logoSize}" height="${logoSize}"`);
   const margin = (size - logoSize) / 2;
   context.drawImage(await loadImage(Buffer.from(sizedSvg)), margin, margin);
-  return canvas.encode('png');
+  const png = await canvas.encode('png');
+  // The App Store rejects an icon that has an alpha channel, which the canvas always writes.
+  return backgroundColor === undefined
+    ? png
+    : PNG.sync.write(PNG.sync.read(png), {colorType: PNG_COLOR_TYPE_RGB});
 }
 
 async function renderIcons(): Promise<void> {
