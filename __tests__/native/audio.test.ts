@@ -212,7 +212,8 @@ test('route and interruption events are converted', () => {
   const listener = jest.fn();
   device.onRouteChange(listener);
   device.onInterruptionChange(listener);
-  mockDevice.onAudioRouteChange.mock.lastCall[0](createRoute('builtIn', 1));
+  mockDevice.getAudioRoute.mockReturnValueOnce(createRoute('builtIn', 1));
+  mockDevice.onAudioRouteChange.mock.lastCall[0](createRoute('bluetooth'));
   listeners.interruption({type: 'began', shouldResume: false});
   listeners.interruption({type: 'ended', shouldResume: false});
 

@@ -4,9 +4,10 @@ import {AUDIO_SAMPLE_RATE, type AudioDevice, type AudioRoute} from '../audio';
 import {openInput} from './audioInput';
 import {openOutput} from './audioOutput';
 import {toFileUrl} from './fileUrl';
-import NativeDevice, {type AudioPort} from './specs/NativeDevice';
+import NativeDevice from './specs/NativeDevice';
 
-function convertPort({kind, channelCount}: AudioPort): AudioRoute {
+function getRoute(): AudioRoute {
+  const {kind, channelCount} = NativeDevice.getAudioRoute().output;
   return {
     kind: kind === 'builtIn' || kind === 'none' ? 'speaker' : kind,
     isMono: channelCount === 1,
@@ -18,11 +19,10 @@ export function createNativeAudioDevice(): AudioDevice {
     doesInputRestartOutput: Platform.OS === 'ios',
     openOutput,
     openInput,
-    getRoute: () => convertPort(NativeDevice.getAudioRoute().output),
+    getRoute,
     onRouteChange(listener) {
-      const subscription = NativeDevice.onAudioRouteChange(({output}) =>
-        listener(convertPort(output)),
-      );
+      // The event's payload can be an intermediate route of a session change that has since completed.
+      const subscription = NativeDevice.onAudioRouteChange(() => listener(getRoute()));
       return () => subscription.remove();
     },
     onInterruptionChange(listener) {

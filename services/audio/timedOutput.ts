@@ -2,12 +2,13 @@ import type {AudioBufferQueue, AudioOutput} from '../../platform/audio';
 import type {Clocks} from '../../platform/clocks';
 import {createSampleClock} from './sampleClock';
 
+const CALIBRATION_OBSERVATION_COUNT = 16;
 const CALIBRATION_BUFFER_COUNT = 24;
 /** A prime, so that the buffers end at every phase of the hardware buffer. */
 const CALIBRATION_SAMPLE_COUNT = 499;
 /** Calibration repeats when its last observations are all this late: the engine restarted during it. */
 const MAX_CALIBRATION_DELAY_MS = 20;
-const STALL_CHECK_COUNT = 6;
+const STALL_CHECK_COUNT = 3;
 const POLL_INTERVAL_MS = 250;
 const STALL_POLL_COUNT = 8;
 
@@ -44,14 +45,18 @@ export function createTimedOutput({
   let observedSampleCount = 0;
   let idlePollCount = 0;
 
-  function observeClock(): void {
+  /** Returns how late the observation was against the mapping, or null when nothing new was rendered. */
+  function observeClock(): number | null {
     // The count is read before the time, so preemption between the reads only makes the observation late.
     const sampleCount = output.getRenderedSampleCount();
-    if (sampleCount > observedSampleCount) {
-      sampleClock.addObservation(sampleCount, clocks.getMonotonicMs() + output.getLatencyMs());
-      observedSampleCount = sampleCount;
-      idlePollCount = 0;
+    if (sampleCount <= observedSampleCount) {
+      return null;
     }
+    const observedMs = clocks.getMonotonicMs() + output.getLatencyMs();
+    sampleClock.addObservation(sampleCount, observedMs);
+    observedSampleCount = sampleCount;
+    idlePollCount = 0;
+    return observedMs - sampleClock.getMonotonicMs(sampleCount);
   }
 
   function stopQueue(queue: AudioBufferQueue): void {
@@ -71,20 +76,20 @@ export function createTimedOutput({
     sampleClock = createSampleClock();
     observedSampleCount = 0;
     const delaysMs: number[] = [];
+    const silence = new Float32Array(CALIBRATION_SAMPLE_COUNT);
     const queue = createQueue(0, () => {
-      observeClock();
-      const observedMs = clocks.getMonotonicMs() + output.getLatencyMs();
-      delaysMs.push(observedMs - sampleClock.getMonotonicMs(observedSampleCount));
-      if (delaysMs.length === CALIBRATION_BUFFER_COUNT) {
-        queue.stop();
-        if (Math.min(...delaysMs.slice(-STALL_CHECK_COUNT)) > MAX_CALIBRATION_DELAY_MS) {
-          calibrateClock();
-        } else {
-          onCalibrated();
-        }
+      const delayMs = observeClock();
+      if (delayMs === null || delaysMs.push(delayMs) < CALIBRATION_OBSERVATION_COUNT) {
+        queue.enqueueBuffer(silence, 'both');
+        return;
+      }
+      queue.stop();
+      if (Math.min(...delaysMs.slice(-STALL_CHECK_COUNT)) > MAX_CALIBRATION_DELAY_MS) {
+        calibrateClock();
+      } else {
+        onCalibrated();
       }
     });
-    const silence = new Float32Array(CALIBRATION_SAMPLE_COUNT);
     for (let index = 0; index < CALIBRATION_BUFFER_COUNT; index++) {
       queue.enqueueBuffer(silence, 'both');
     }
