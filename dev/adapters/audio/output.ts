@@ -5,16 +5,11 @@ import {
   CHANNEL_INDICES,
 } from '../../../platform/audio';
 import {convertMsToSamples, convertSamplesToMs} from '../../../services/audio';
+import {recordOutputChunk} from './outputCapture';
 import {tapNode} from './tap';
 
 /** A late buffer starts this far ahead, so that it cannot overlap its successor. */
 const LATE_START_SAMPLE_COUNT = 1024;
-
-/** `performanceMs` is the browser's own figure for when the first sample leaves the device. */
-type OutputListener = (left: Float32Array, right: Float32Array, performanceMs: number) => void;
-
-/** Receive the mixed output while it is open. */
-export const outputListeners = new Set<OutputListener>();
 
 function getRenderedSampleCount(context: BaseAudioContext): number {
   return convertMsToSamples(context.currentTime * 1000);
@@ -65,10 +60,10 @@ export async function openOutput(): Promise<AudioOutput> {
   const context = new AudioContext({sampleRate: AUDIO_SAMPLE_RATE});
   const mixer = new GainNode(context);
   mixer.connect(context.destination);
-  await tapNode(mixer, 2, ({channels, startSampleIndex}) => {
+  await tapNode(mixer, 2, ({channels: [left, right], startSampleIndex}) => {
     const {contextTime = 0, performanceTime = 0} = context.getOutputTimestamp();
     const startMs = performanceTime + convertSamplesToMs(startSampleIndex) - contextTime * 1000;
-    outputListeners.forEach(listener => listener(...channels, startMs));
+    recordOutputChunk({left, right, performanceMs: startMs});
   });
   await context.resume();
   return {
