@@ -3,8 +3,8 @@ import type {AudioRoute, OutputChannel} from '../../platform/audio';
 
 export const MIC_ATTENUATION_DB = 20;
 
-export function isCableRoute({kind}: AudioRoute): boolean {
-  return kind === 'wired' || kind === 'usb';
+export function isCableRoute(route: AudioRoute): route is AudioRoute & {kind: 'wired' | 'usb'} {
+  return route.kind === 'wired' || route.kind === 'usb';
 }
 
 /** Returns the peak level, in dBFS, of everything that is sent to a camera. */

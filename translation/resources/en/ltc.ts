@@ -1,1 +1,35 @@
-export default {};
+export default {
+  start: 'Start',
+  stop: 'Stop',
+  resume: 'Resume',
+  connectCable: 'Connect a cable to the camera audio input',
+  starting: 'Starting…',
+  ready: {wired: 'Ready to send to the headphone output', usb: 'Ready to send to USB audio'},
+  sending: {wired: 'Sending to the headphone output', usb: 'Sending to USB audio'},
+  problems: {
+    noCable: 'LTC paused. Connect a cable to the camera audio input.',
+    interrupted: 'LTC paused by a call or another app.',
+    failed: 'No LTC: the audio output failed. Check the cable.',
+  },
+  indicator: {running: 'LTC running', paused: 'LTC paused'},
+  notification: {title: 'LTC out is on', text: 'Timecode is sent while a cable is connected.'},
+  meter: {left: 'Left output level', right: 'Right output level', silent: 'Silent'},
+  level: 'Level',
+  levelValue: '{{level}} dBFS',
+  channel: 'Channel',
+  channels: {left: 'Left', right: 'Right', both: 'Both'},
+  micInput: 'Mic input',
+  micInputHint: '{{attenuation}} dB quieter, for a camera’s microphone socket.',
+  userBits: 'User bits',
+  runningFor: 'Running for',
+  halfRateHint:
+    'LTC cannot count {{projectRate}}, so it is sent at {{wireRate}} with the frame number halved.',
+  wirelessHint: 'LTC is not sent over Bluetooth, AirPlay or HDMI, because their delay varies.',
+  volumeHint:
+    'Turn the phone’s volume to maximum to get this level. Turn on Do Not Disturb, so that calls and alerts stay off the cable.',
+  trim: {
+    label: 'Latency trim (ms)',
+    hint: 'If the camera’s LTC lags behind the slate, enter the lag. If it runs ahead, use a minus sign.',
+    invalid: 'Enter a number from {{min}} to {{max}}.',
+  },
+};
