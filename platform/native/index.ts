@@ -2,6 +2,7 @@ import type {Adapters} from '..';
 import {archives} from './archives';
 import {createNativeAudioDevice} from './audio';
 import {createNativeBilling} from './billing';
+import {NativeCameraView} from './camera';
 import {createNativeClocks} from './clocks';
 import {display} from './display';
 import {createNativeFilePicker} from './filePicker';
@@ -19,6 +20,7 @@ export function createNativeAdapters(): Adapters {
     archives,
     audio: createNativeAudioDevice(),
     billing: createNativeBilling(),
+    CameraView: NativeCameraView,
     clocks: createNativeClocks(),
     display,
     filePicker: createNativeFilePicker(),
