@@ -19,6 +19,7 @@ import {PrivacyScreen, TermsScreen} from './paywall/LegalScreens';
 import {PaywallScreen} from './paywall/PaywallScreen';
 import {ProjectsScreen} from './projects/ProjectsScreen';
 import {SettingsScreen} from './settings/SettingsScreen';
+import {VoiceScreen} from './voice/VoiceScreen';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -64,6 +65,7 @@ export function AppNavigator(): ReactNode {
             <Stack.Screen name="Paywall" component={PaywallScreen} options={slideUp} />
             <Stack.Group screenLayout={renderStackLayout}>
               <Stack.Screen name="Marker" component={MarkerScreen} />
+              <Stack.Screen name="Voice" component={VoiceScreen} />
               <Stack.Screen name="Privacy" component={PrivacyScreen} />
               <Stack.Screen name="Terms" component={TermsScreen} />
             </Stack.Group>

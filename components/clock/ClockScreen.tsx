@@ -19,6 +19,7 @@ import {useSheet} from '../generic/useSheet';
 import {EntryRow} from '../log/EntryRow';
 import {OfflineWarning} from '../paywall/SubscriptionNotices';
 import {CreateProjectSheet} from '../projects/CreateProjectSheet';
+import {UnsavedNotesNotice} from '../voice/UnsavedNotesNotice';
 import {ClockActions} from './ClockActions';
 import {PhoneTimeNotices} from './PhoneTimeNotices';
 import {RejamNotice} from './RejamNotice';
@@ -79,6 +80,7 @@ export function ClockScreen(): ReactNode {
         <PhoneTimeNotices />
         <RejamNotice onRejam={openSyncTools} />
         <OfflineWarning />
+        <UnsavedNotesNotice />
         {project ? (
           <View style={!isCompact && layout.stack}>
             <SceneTakeControls project={project} />

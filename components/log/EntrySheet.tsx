@@ -11,6 +11,7 @@ import {ValueRow} from '../generic/Rows';
 import {useFrameRate, useServices} from '../generic/services';
 import {Sheet} from '../generic/Sheet';
 import type {SheetControls} from '../generic/useSheet';
+import {VoicePlayback} from '../voice/VoicePlayback';
 import {EntryFields, useEntryForm} from './EntryFields';
 import {getEntryName, listSlateFlags} from './entryText';
 
@@ -80,6 +81,7 @@ export function EntrySheet({entry, ...controls}: SheetControls & {entry: Entry})
         />
       }>
       <EntryDetails entry={entry} />
+      <VoicePlayback entry={entry} />
       <EntryFields form={form} textLabel={textLabels[entry.type] ?? t('log.details.comment')} />
       <Button
         variant="secondaryDestructive"
