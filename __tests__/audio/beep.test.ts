@@ -61,6 +61,19 @@ test('scheduleBeep does not throw when the output failed or the duration is inva
   expect(() => audio.scheduleBeep(getEarliestBeepMs(), 80)()).not.toThrow();
 });
 
+test('in the background the output stays open for LTC only', async () => {
+  const {audio, device, lifecycle} = await openSlateOutput();
+  async function isOutputOpenIn(isForeground) {
+    lifecycle.setForeground(isForeground);
+    await device.advanceTime(100);
+    return device.getStatus().isOutputOpen;
+  }
+  expect(await isOutputOpenIn(false)).toBe(false);
+  expect(await isOutputOpenIn(true)).toBe(true);
+  audio.reserveLtc(NOTIFICATION);
+  expect(await isOutputOpenIn(false)).toBe(true);
+});
+
 test('the output closes when its last holder releases it', async () => {
   const {audio, device, releaseOutput} = await openSlateOutput();
   const releaseSecondOutput = audio.acquireOutput();

@@ -94,6 +94,9 @@ test('an interruption pauses the signal, and its end resumes it', async () => {
   fixture.device.setInterrupted(true);
   await expectSilence(fixture);
   expect(fixture.getStatus()).toBe('interrupted');
+  fixture.ltcOutput.resumeOutput();
+  await expectSilence(fixture);
+  expect(fixture.getStatus()).toBe('interrupted');
   expect(fixture.device.getStatus().sessionMode).toBe('playback');
   fixture.device.setInterrupted(false);
   await expectRecovery(fixture);
@@ -123,10 +126,17 @@ test('an exception in a refill is reported as failed, and resumeOutput recovers'
   await expectRecovery(fixture);
 });
 
-test('an engine that stops rendering is reported as failed once timers run', async () => {
+test('an engine that stops rendering is reopened once timers run', async () => {
   const fixture = await createRunningFixture();
   fixture.device.stallEngine(Infinity);
   await jest.advanceTimersByTimeAsync(3000);
+  await expectRecovery(fixture);
+});
+
+test('an engine that does not render after reopening is reported as failed', async () => {
+  const fixture = await createRunningFixture();
+  // The device's clocks do not follow timers, so nothing renders.
+  await jest.advanceTimersByTimeAsync(6000);
   expect(fixture.getStatus()).toBe('failed');
   fixture.ltcOutput.resumeOutput();
   await expectRecovery(fixture);

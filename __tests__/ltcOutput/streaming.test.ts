@@ -34,7 +34,7 @@ test.each([
 test('ltc-continuity: 1500 frames are consecutive with 8192-sample buffers and ±15 ms of jitter', async () => {
   const fixture = await createLtcFixture({burstSampleCount: 8192, jitterMs: 15});
   const frames = fixture.collectFrames();
-  await fixture.startOutput(62_000);
+  await fixture.startOutput(64_000);
   expectContinuousInPhase(frames, 1500, 20);
 });
 

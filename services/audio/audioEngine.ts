@@ -47,6 +47,8 @@ export function createAudioEngine(
   let isDeviceOutputStale = false;
   let timedOutput: TimedOutput | null = null;
   let input: ManagedInput | null = null;
+  let isInterrupted = false;
+  let hasRetried = false;
 
   function isSuspended(): boolean {
     return ['interrupted', 'failed'].includes(store.getState().outputStatus);
@@ -63,10 +65,26 @@ export function createAudioEngine(
     store.setState(isSuspended() ? {...changes} : {outputStatus: 'closed', ...changes});
   }
 
-  function suspendOutput(outputStatus: 'interrupted' | 'failed'): void {
+  function resetSession(outputStatus: 'closed' | 'interrupted' | 'failed'): void {
     sessionMode = null;
     stopOutput({outputStatus});
     scheduleUpdate();
+  }
+
+  /** Reopens the output once before reporting. A failure during a call is part of that interruption. */
+  function handleFailure(): void {
+    if (isInterrupted) {
+      resetSession('interrupted');
+    } else {
+      resetSession(hasRetried ? 'failed' : 'closed');
+      hasRetried = true;
+    }
+  }
+
+  function handleCalibration(): void {
+    isInterrupted = false;
+    hasRetried = false;
+    store.setState({outputStatus: 'ready'});
   }
 
   async function closeOutput(): Promise<void> {
@@ -109,8 +127,8 @@ export function createAudioEngine(
         output: deviceOutput,
         clocks,
         getTrimMs,
-        onCalibrated: () => store.setState({outputStatus: 'ready'}),
-        onStalled: () => suspendOutput('failed'),
+        onCalibrated: handleCalibration,
+        onStalled: handleFailure,
       });
       // An inactive session receives no route changes.
       store.setState({outputStatus: 'calibrating', route: device.getRoute()});
@@ -135,7 +153,7 @@ export function createAudioEngine(
   }
 
   function scheduleUpdate(): void {
-    void runExclusive(() => updateDevice().catch(() => suspendOutput('failed')));
+    void runExclusive(() => updateDevice().catch(handleFailure));
   }
 
   function clearSuspension(): void {
@@ -161,9 +179,10 @@ export function createAudioEngine(
   }
 
   device.onRouteChange(updateRoute);
-  device.onInterruptionChange(isInterrupted => {
+  device.onInterruptionChange(nextIsInterrupted => {
+    isInterrupted = nextIsInterrupted;
     if (isInterrupted) {
-      suspendOutput('interrupted');
+      resetSession('interrupted');
       input?.endStream('interrupted');
     } else {
       resumeOutput();

@@ -34,11 +34,10 @@ export interface LtcReservation {
   release(): void;
 }
 
-export interface AudioSessionManager extends Pick<
-  AudioEngine,
-  'acquireOutput' | 'resumeOutput' | 'openInput'
-> {
+export interface AudioSessionManager extends Pick<AudioEngine, 'resumeOutput' | 'openInput'> {
   store: StoreApi<AudioSessionState>;
+  /** Keeps the output running in the foreground, until the returned function is called. */
+  acquireOutput(): () => void;
   /** Returns how far ahead of now a beep must be scheduled. */
   getBeepLeadMs(): number;
   /**
@@ -185,7 +184,20 @@ export function createAudioSessionManager({
 
   return {
     store,
-    acquireOutput: engine.acquireOutput,
+    acquireOutput() {
+      // A silent output would keep the app awake in the background.
+      let releaseOutput = engine.acquireOutput();
+      const unsubscribe = lifecycle.onForegroundChange(isForeground => {
+        releaseOutput();
+        if (isForeground) {
+          releaseOutput = engine.acquireOutput();
+        }
+      });
+      return () => {
+        unsubscribe();
+        releaseOutput();
+      };
+    },
     resumeOutput: engine.resumeOutput,
     openInput: engine.openInput,
     getBeepLeadMs: () => Math.max(0, engine.getOutput()?.getLatencyMs() ?? 0) + BEEP_MARGIN_MS,
