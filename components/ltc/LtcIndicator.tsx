@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 import {useRootNavigation} from '../generic/navigation';
 import {PillButton} from '../generic/Pill';
 import {useServices} from '../generic/services';
+import {useIsCompact} from '../generic/useLayoutSize';
 import {useProblemNotice} from './useProblemNotice';
 
 /** Opens the LTC screen without the Pro gate, so that Stop stays reachable after Pro expires. */
@@ -13,6 +14,8 @@ export function LtcIndicator(): ReactNode {
   const navigation = useRootNavigation();
   const isStopped = useStore(useServices().ltcOutput.store, state => state.status === 'stopped');
   const isPaused = useProblemNotice() !== null;
+  const isCompact = useIsCompact();
+  const label = t(isPaused ? 'ltc.indicator.paused' : 'ltc.indicator.running');
   if (isStopped) {
     return null;
   }
@@ -20,7 +23,8 @@ export function LtcIndicator(): ReactNode {
     <PillButton
       icon={Cable}
       color={isPaused ? 'warning' : 'success'}
-      label={t(isPaused ? 'ltc.indicator.paused' : 'ltc.indicator.running')}
+      label={isCompact ? t('ltc.indicator.short') : label}
+      aria-label={label}
       onPress={() => navigation.navigate('Ltc')}
     />
   );

@@ -11,7 +11,7 @@ export default {
     interrupted: 'LTC paused by a call or another app.',
     failed: 'No LTC: the audio output failed. Check the cable.',
   },
-  indicator: {running: 'LTC running', paused: 'LTC paused'},
+  indicator: {running: 'LTC running', paused: 'LTC paused', short: 'LTC'},
   notification: {title: 'LTC out is on', text: 'Timecode is sent while a cable is connected.'},
   meter: {left: 'Left output level', right: 'Right output level', silent: 'Silent'},
   level: 'Level',
