@@ -97,15 +97,15 @@ test("the crop follows the preview stream's aspect ratio", () => {
 });
 
 test.each([
-  ['ios', 'uptime seconds', 299.95],
-  ['android', 'uptime nanoseconds', 299_950e6],
-  ['android', 'monotonic nanoseconds', 899_950e6],
-])('on %s, %s become monotonic milliseconds', (platform, _, timestamp) => {
+  ['ios', 'uptime seconds', 299.95, 50],
+  ['android', 'uptime nanoseconds', 299_950e6, 40],
+  ['android', 'monotonic nanoseconds', 899_950e6, 40],
+])('on %s, %s become monotonic milliseconds', (platform, _, timestamp, expectedAgeMs) => {
   jest.replaceProperty(Platform, 'OS', platform);
   const {onFrame} = renderCamera();
   emitFrame({timestamp});
   runPendingCalls();
-  expect(onFrame).toHaveBeenCalledWith(expect.anything(), NOW_MS - 50);
+  expect(onFrame).toHaveBeenCalledWith(expect.anything(), NOW_MS - expectedAgeMs);
 });
 
 test('a frame with an implausible age is dropped, and the next one is delivered', () => {

@@ -29,6 +29,11 @@ const DEVICE_FILTER: DeviceFilter = {physicalDevices: ['wide-angle']};
 const DEVICE_TIMEOUT_MS = 5000;
 const MAX_FRAME_AGE_MS = 500;
 const EXPOSURE_INTERVAL_MS = 300;
+/**
+ * Android stamps the start of the first row's exposure. This estimates half an exposure plus the readout
+ * up to the frame digits; the library exposes neither.
+ */
+const ANDROID_EXPOSURE_DELAY_MS = 10;
 
 /**
  * Converts `frame.timestamp`: uptime seconds on iOS, and on Android nanoseconds of either uptime or the
@@ -37,11 +42,14 @@ const EXPOSURE_INTERVAL_MS = 300;
 function convertTimestamp(timestamp: number): number | null {
   const uptimeOffsetMs = NativeDevice.getUptimeOffsetMs();
   const nowMs = NativeDevice.getMonotonicMs();
-  const candidatesMs =
-    Platform.OS === 'ios'
-      ? [timestamp * 1000 + uptimeOffsetMs]
-      : [timestamp / 1e6, timestamp / 1e6 + uptimeOffsetMs];
-  return candidatesMs.find(timeMs => timeMs <= nowMs && nowMs - timeMs <= MAX_FRAME_AGE_MS) ?? null;
+  const isIos = Platform.OS === 'ios';
+  const candidatesMs = isIos
+    ? [timestamp * 1000 + uptimeOffsetMs]
+    : [timestamp / 1e6, timestamp / 1e6 + uptimeOffsetMs];
+  const frameMs = candidatesMs.find(
+    timeMs => timeMs <= nowMs && nowMs - timeMs <= MAX_FRAME_AGE_MS,
+  );
+  return frameMs === undefined ? null : frameMs + (isIos ? 0 : ANDROID_EXPOSURE_DELAY_MS);
 }
 
 /** Dropping frames is intended, and the library logs a warning for each unless it has a listener. */
