@@ -2,7 +2,8 @@ import {formatTimecode} from '../../../services/timecode';
 import type {MasterClock} from '../../fakes/ltcMaster';
 import type {FrameSource} from './frameSource';
 
-const IMAGE_SIZE = 640;
+const IMAGE_WIDTH = 640;
+const IMAGE_HEIGHT = 854;
 const DIGIT_WIDTH = 32;
 const DIGIT_HEIGHT = 66;
 const DIGIT_PITCH = 54;
@@ -39,10 +40,10 @@ function drawDigit(context: CanvasRenderingContext2D, digit: number, left: numbe
 function drawSlate(context: CanvasRenderingContext2D, digits: string, monotonicMs: number): void {
   context.reset();
   context.fillStyle = '#2B2E32';
-  context.fillRect(0, 0, IMAGE_SIZE, IMAGE_SIZE);
+  context.fillRect(0, 0, IMAGE_WIDTH, IMAGE_HEIGHT);
   context.translate(
-    IMAGE_SIZE / 2 + 6 * Math.sin(monotonicMs / 700),
-    IMAGE_SIZE / 2 + 5 * Math.sin(monotonicMs / 450),
+    IMAGE_WIDTH / 2 + 6 * Math.sin(monotonicMs / 700),
+    IMAGE_HEIGHT / 2 + 5 * Math.sin(monotonicMs / 450),
   );
   context.rotate(0.02 * Math.sin(monotonicMs / 1100));
   context.fillStyle = '#0E0101';
@@ -69,8 +70,8 @@ function drawSlate(context: CanvasRenderingContext2D, digits: string, monotonicM
 
 export function createSlateSource(master: MasterClock): FrameSource {
   return ({context, clocks, fps, onFrameDrawn}) => {
-    context.canvas.width = IMAGE_SIZE;
-    context.canvas.height = IMAGE_SIZE;
+    context.canvas.width = IMAGE_WIDTH;
+    context.canvas.height = IMAGE_HEIGHT;
     let lastCaptureMs = 0;
     let requestId = requestAnimationFrame(captureLatestFrame);
 
