@@ -30,7 +30,7 @@ const BEXT_FIELD_OFFSETS = {
 };
 const UINT32_RANGE = 2 ** 32;
 
-export interface WavMetadata {
+interface WavMetadata {
   project: Pick<Project, 'name' | 'fps' | 'dropFrame'>;
   entry: Pick<Entry, 'tcFrames' | 'preRollTcFrames' | 'wallClock' | 'scene' | 'take' | 'text'>;
 }

@@ -4,7 +4,7 @@ import type {PermissionService} from '../permissions';
 
 const STALL_POLL_INTERVAL_MS = 1000;
 /** Counted in polls, so that a busy JS thread does not pass for a stalled input. */
-const STALL_POLL_COUNT = 3;
+const STALL_POLL_COUNT = 4;
 
 /** `awaitingLtcConsent`, `interrupted` and `failed` last until `resume`. */
 export type MicrophoneStatus =
@@ -54,6 +54,7 @@ export function openMicrophone(
   async function openStream(): Promise<void> {
     const request: {stream?: InputStream} = {};
     activeRequest = request;
+    idlePollCount = 0;
     setStatus('opening');
 
     function handleEnd(reason: InputEndReason): void {
@@ -101,7 +102,7 @@ export function openMicrophone(
     audio.store.subscribe(updateStream),
   ];
   const stallTimer = setInterval(() => {
-    if (status === 'open' && ++idlePollCount >= STALL_POLL_COUNT) {
+    if (activeRequest?.stream && ++idlePollCount >= STALL_POLL_COUNT) {
       closeStream('failed');
     }
   }, STALL_POLL_INTERVAL_MS);

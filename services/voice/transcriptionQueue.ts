@@ -9,7 +9,7 @@ import {createTranscript, type TranscriptDependencies} from './transcript';
 /** One unfinished attempt can be the user closing the app. After two, the job may be what crashes it. */
 const MAX_ATTEMPT_COUNT = 2;
 
-export interface TranscriptionQueue {
+interface TranscriptionQueue {
   /** Runs the waiting jobs one at a time, while the app is in the foreground. */
   startJobs(): void;
   retryTranscription(entryId: string): Promise<void>;
