@@ -16,7 +16,7 @@ import {sharing} from './sharing';
 import {createNativeTranscriber} from './transcription';
 
 export function createNativeAdapters(): Adapters {
-  const adapters = {
+  return {
     archives,
     audio: createNativeAudioDevice(),
     billing: createNativeBilling(),
@@ -33,5 +33,4 @@ export function createNativeAdapters(): Adapters {
     sharing,
     transcriber: createNativeTranscriber(),
   };
-  return adapters;
 }
