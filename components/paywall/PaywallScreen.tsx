@@ -1,17 +1,16 @@
 import {useFocusEffect} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import {type ReactNode, useCallback, useEffect, useState} from 'react';
+import {type ReactNode, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 import type {Product} from '../../platform/billing';
-import type {StoreFailure} from '../../services/billing';
-import {layout} from '../../stylesheets';
+import {CORNER_RADIUS, createThemedStyles, GAP, layout} from '../../stylesheets';
 import {AppText, Hint} from '../generic/AppText';
 import {Button, IconButton} from '../generic/Button';
 import {Header} from '../generic/Header';
 import {useRootNavigation} from '../generic/navigation';
-import {Notice, type NoticeProps} from '../generic/Notice';
+import {Notice} from '../generic/Notice';
 import {Page} from '../generic/Page';
 import {ScreenFrame} from '../generic/ScreenFrame';
 import {useServices} from '../generic/services';
@@ -20,27 +19,11 @@ import {useIsCompact} from '../generic/useLayoutSize';
 import {LegalLinks} from './LegalScreens';
 import {ProFeatureList} from './ProFeatureList';
 import {SubscriptionNotice} from './SubscriptionNotices';
-import {createFailureNotice, useStoreRequest} from './useStoreRequest';
+import {useProduct} from './useProduct';
+import {useStoreRequest} from './useStoreRequest';
 
-/** `product` and `failureNotice` are both undefined while the product is loading. */
-function useProduct(): {product?: Product; failureNotice?: NoticeProps; reloadProduct(): void} {
-  const {t} = useTranslation();
-  const {billing} = useServices();
-  const [result, setResult] = useState<Product | StoreFailure>();
-  useEffect(() => {
-    if (result === undefined) {
-      void billing.loadProduct().then(setResult);
-    }
-  }, [billing, result]);
-
-  function reloadProduct(): void {
-    setResult(undefined);
-  }
-
-  return typeof result === 'string'
-    ? {reloadProduct, failureNotice: createFailureNotice(result, reloadProduct, t)}
-    : {reloadProduct, product: result};
-}
+/** Window height divided by font scale, below which the controls scroll with the page. */
+const MIN_HEIGHT_FOR_FOOTER = 500;
 
 /** Pro can also unlock without a request of this screen: after a timeout, or on an approval. */
 function useCloseOnUnlock(): void {
@@ -58,47 +41,30 @@ function useCloseOnUnlock(): void {
   );
 }
 
-function PurchaseControls(): ReactNode {
+function PriceLabel({product}: {product: Product}): ReactNode {
   const {t} = useTranslation();
-  const {product, failureNotice, reloadProduct} = useProduct();
-  const {activeRequest, notice: requestNotice, sendRequest} = useStoreRequest();
-  const notice = requestNotice ?? failureNotice;
+  const {displayPrice, periodUnit, periodCount} = product;
   return (
-    <>
-      {notice && <Notice {...notice} />}
-      {product && (
-        <View>
-          <AppText variant="title" style={layout.centeredText}>
-            {t(`billing.prices.${product.periodUnit}`, {
-              price: product.displayPrice,
-              count: product.periodCount,
-            })}
-          </AppText>
-          <Hint style={layout.centeredText}>{t('billing.renewal')}</Hint>
-        </View>
-      )}
-      <Button
-        size={useIsCompact() ? 'regular' : 'large'}
-        label={t('billing.buy')}
-        isBusy={activeRequest === 'purchasePro' || !(product || failureNotice)}
-        isDisabled={activeRequest !== null}
-        onPress={product ? () => sendRequest('purchasePro') : reloadProduct}
-      />
-      <Button
-        variant="secondary"
-        label={t('billing.restore')}
-        isBusy={activeRequest === 'restorePurchases'}
-        isDisabled={activeRequest !== null}
-        onPress={() => sendRequest('restorePurchases')}
-      />
-    </>
+    <View style={useStyles().price}>
+      <AppText variant="title" style={layout.centeredText}>
+        {t(`billing.prices.${periodUnit}`, {price: displayPrice, count: periodCount})}
+      </AppText>
+      <Hint style={layout.centeredText}>{t('billing.renewal')}</Hint>
+    </View>
   );
 }
 
 export function PaywallScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
+  const {height, fontScale} = useWindowDimensions();
+  const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
+  const isCompact = useIsCompact();
+  const {product, failureNotice, reloadProduct} = useProduct();
+  const {activeRequest, notice: requestNotice, sendRequest} = useStoreRequest();
+  const notice = requestNotice ?? failureNotice;
   useCloseOnUnlock();
+
   const closeButton = (
     <IconButton
       icon={X}
@@ -107,14 +73,40 @@ export function PaywallScreen(): ReactNode {
       onPress={navigation.goBack}
     />
   );
+  const controls = (
+    <>
+      {notice && <Notice {...notice} />}
+      {product && <PriceLabel product={product} />}
+      {/* A purchase never starts before its price has been shown. */}
+      <Button
+        size={isCompact ? 'regular' : 'large'}
+        label={t('billing.buy')}
+        isBusy={activeRequest === 'purchasePro' || !(product || failureNotice)}
+        isDisabled={activeRequest !== null}
+        onPress={product ? () => sendRequest('purchasePro') : reloadProduct}
+      />
+      <Button
+        variant="plain"
+        label={t('billing.restore')}
+        isBusy={activeRequest === 'restorePurchases'}
+        isDisabled={activeRequest !== null}
+        onPress={() => sendRequest('restorePurchases')}
+      />
+    </>
+  );
   return (
     <ScreenFrame header={<Header right={closeButton} />}>
-      <Page title={t('billing.title')} footer={<PurchaseControls />}>
+      <Page title={t('billing.title')} footer={hasFooter && controls}>
         <SubscriptionNotice />
         <ProFeatureList />
+        {!hasFooter && controls}
         <Hint>{t('billing.renewalTerms')}</Hint>
         <LegalLinks />
       </Page>
     </ScreenFrame>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  price: {padding: GAP, borderRadius: CORNER_RADIUS, backgroundColor: colors.surface},
+}));

@@ -35,6 +35,7 @@ export interface BillingState extends Subscription {
 /** Store requests never reject. After `timeout` a request continues, and its response still applies. */
 export interface BillingService {
   store: StoreApi<BillingState>;
+  /** Also checks the status, so that a subscriber is not offered a second purchase. */
   loadProduct(): Promise<Product | StoreFailure>;
   purchasePro(): Promise<StoreOutcome>;
   restorePurchases(): Promise<StoreOutcome>;
@@ -134,7 +135,10 @@ export async function createBillingService({
 
   return {
     store,
-    loadProduct: () => settleRequest(billing.getProduct(PRO_PRODUCT_ID)),
+    loadProduct() {
+      void checkStatus();
+      return settleRequest(billing.getProduct(PRO_PRODUCT_ID));
+    },
     purchasePro: () => settleRequest(billing.purchase(PRO_PRODUCT_ID).then(applyStatus)),
     restorePurchases: () => settleRequest(billing.restore().then(applyStatus)),
     openSubscriptionSettings: () => billing.openSubscriptionSettings(PRO_PRODUCT_ID),
