@@ -30,7 +30,9 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/native/*.test.{ts,tsx}'],
       resolver: 'react-native-reanimated/jest/resolver',
       transform: {'\\.mjs$': 'babel-jest'},
-      transformIgnorePatterns: ['node_modules/(?!(@?react-native[^/]*|@sayem314|whisper\\.rn)/)'],
+      transformIgnorePatterns: [
+        'node_modules/(?!([^/]*react-na[^/]*|@sayem314|@shopify|standard-navigation|whisper\\.rn)/)',
+      ],
     },
   ],
 };

@@ -11,6 +11,7 @@ import {ClockScreen} from './clock/ClockScreen';
 import type {RootRoutes, TabRoutes} from './generic/navigation';
 import {useServices} from './generic/services';
 import {LogScreen} from './log/LogScreen';
+import {LtcScreen} from './ltc/LtcScreen';
 import {MarkerScreen} from './marker/MarkerScreen';
 import {renderStackLayout, renderTabLayout} from './navigation/layouts';
 import {TabBar} from './navigation/TabBar';
@@ -19,6 +20,10 @@ import {PrivacyScreen, TermsScreen} from './paywall/LegalScreens';
 import {PaywallScreen} from './paywall/PaywallScreen';
 import {ProjectsScreen} from './projects/ProjectsScreen';
 import {SettingsScreen} from './settings/SettingsScreen';
+import {CableJamScreen} from './sync/CableJamScreen';
+import {CameraJamScreen} from './sync/CameraJamScreen';
+import {SyncToolsScreen} from './sync/SyncToolsScreen';
+import {TypedJamScreen} from './sync/TypedJamScreen';
 import {VoiceScreen} from './voice/VoiceScreen';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -66,6 +71,11 @@ export function AppNavigator(): ReactNode {
             <Stack.Group screenLayout={renderStackLayout}>
               <Stack.Screen name="Marker" component={MarkerScreen} />
               <Stack.Screen name="Voice" component={VoiceScreen} />
+              <Stack.Screen name="Ltc" component={LtcScreen} />
+              <Stack.Screen name="SyncTools" component={SyncToolsScreen} />
+              <Stack.Screen name="CameraJam" component={CameraJamScreen} />
+              <Stack.Screen name="CableJam" component={CableJamScreen} />
+              <Stack.Screen name="TypedJam" component={TypedJamScreen} />
               <Stack.Screen name="Privacy" component={PrivacyScreen} />
               <Stack.Screen name="Terms" component={TermsScreen} />
             </Stack.Group>

@@ -35,12 +35,13 @@ const DARK_COLORS: Colors = {
   voice: '#B79CFF',
 };
 
-/** The slate is filmed, so it looks the same in both schemes. */
+/** The slate and the viewfinder look the same in both schemes. */
 export const SLATE_COLORS = {
   background: '#000000',
   control: '#22262A',
   running: '#FFFFFF',
   held: '#FFD84A',
+  ready: '#3ECF7C',
   flash: '#FFFFFF',
 };
 

@@ -12,7 +12,6 @@ import {FailureNotice} from '../generic/FailureNotice';
 import {Icon, type IconSource} from '../generic/Icon';
 import {useRootNavigation} from '../generic/navigation';
 import {Notice} from '../generic/Notice';
-import {ScreenFrame} from '../generic/ScreenFrame';
 import {useCurrentProject, useServices} from '../generic/services';
 import {SwipeTarget} from '../generic/SwipeTarget';
 import {useShowToast} from '../generic/Toast';
@@ -22,6 +21,7 @@ import {useLayoutSize} from '../generic/useLayoutSize';
 import {useSheet} from '../generic/useSheet';
 import {useWakeLock} from '../generic/useWakeLock';
 import {getLoggedMessage} from '../log/entryText';
+import {RouteFrame} from '../navigation/RouteFrame';
 import {Flash} from './Flash';
 import {SlateBoard} from './SlateBoard';
 import {SlateOptionsSheet} from './SlateOptionsSheet';
@@ -80,7 +80,7 @@ export function ClapScreen(): ReactNode {
   return (
     <View onLayout={onLayout} style={layout.fill}>
       <StatusBar hidden />
-      <ScreenFrame backgroundColor={SLATE_COLORS.background}>
+      <RouteFrame backgroundColor={SLATE_COLORS.background}>
         <View style={[layout.fill, isLandscape && styles.row]}>
           <View style={styles.main}>
             <SwipeTarget
@@ -123,7 +123,7 @@ export function ClapScreen(): ReactNode {
             />
           </View>
         </View>
-      </ScreenFrame>
+      </RouteFrame>
       <Flash />
       <SlateOptionsSheet {...optionsSheet.controls} />
     </View>

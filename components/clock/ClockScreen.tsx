@@ -17,8 +17,11 @@ import {Touchable} from '../generic/Touchable';
 import {useIsCompact} from '../generic/useLayoutSize';
 import {useSheet} from '../generic/useSheet';
 import {EntryRow} from '../log/EntryRow';
+import {LtcIndicator} from '../ltc/LtcIndicator';
 import {OfflineWarning} from '../paywall/SubscriptionNotices';
+import {useProGate} from '../paywall/useProGate';
 import {CreateProjectSheet} from '../projects/CreateProjectSheet';
+import {getRejamRoute} from '../sync/jamMethods';
 import {UnsavedNotesNotice} from '../voice/UnsavedNotesNotice';
 import {ClockActions} from './ClockActions';
 import {PhoneTimeNotices} from './PhoneTimeNotices';
@@ -26,7 +29,6 @@ import {RejamNotice} from './RejamNotice';
 import {SceneTakeControls} from './SceneTakeControls';
 import {SourceSheet} from './SourceSheet';
 import {getSourceLabel} from './sourceText';
-import {useOpenSyncTools} from './SyncToolsButton';
 
 function LatestEntry(): ReactNode {
   const {t} = useTranslation();
@@ -51,7 +53,7 @@ export function ClockScreen(): ReactNode {
   const frameRate = useFrameRate();
   const isCompact = useIsCompact();
   const sourceLabel = useStore(clock.store, ({sync}) => getSourceLabel(sync, frameRate, t));
-  const openSyncTools = useOpenSyncTools();
+  const {requirePro} = useProGate();
   const sourceSheet = useSheet();
   const createSheet = useSheet();
 
@@ -75,10 +77,15 @@ export function ClockScreen(): ReactNode {
           <View style={[layout.wrap, layout.centered]}>
             <Pill isFilled label={formatFrameRate(frameRate)} />
             <PillButton label={sourceLabel} onPress={() => sourceSheet.openSheet()} />
+            <LtcIndicator />
           </View>
         </View>
         <PhoneTimeNotices />
-        <RejamNotice onRejam={openSyncTools} />
+        <RejamNotice
+          onRejam={() =>
+            requirePro(() => navigation.navigate(getRejamRoute(clock.store.getState().sync)))
+          }
+        />
         <OfflineWarning />
         <UnsavedNotesNotice />
         {project ? (

@@ -5,24 +5,19 @@ import {Button} from '../generic/Button';
 import {useRootNavigation} from '../generic/navigation';
 import {useProGate} from '../paywall/useProGate';
 
-export function useOpenSyncTools(): () => void {
-  const navigation = useRootNavigation();
-  const {requirePro} = useProGate();
-  return () => requirePro(() => navigation.navigate('SyncTools'));
-}
-
 export function SyncToolsButton({onPress}: {onPress?(): void}): ReactNode {
   const {t} = useTranslation();
-  const openSyncTools = useOpenSyncTools();
+  const navigation = useRootNavigation();
+  const {isPro, requirePro} = useProGate();
   return (
     <Button
       variant="secondary"
       icon={Zap}
       label={t('clock.source.syncTools')}
-      hasProPill={!useProGate().isPro}
+      hasProPill={!isPro}
       onPress={() => {
         onPress?.();
-        openSyncTools();
+        requirePro(() => navigation.navigate('SyncTools'));
       }}
     />
   );

@@ -1,6 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import type {ReactNode, Ref} from 'react';
-import {type StyleProp, TextInput, type TextInputProps, View, type ViewStyle} from 'react-native';
+import {
+  Platform,
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {
   CORNER_RADIUS,
   createThemedStyles,
@@ -10,6 +17,9 @@ import {
 } from '../../stylesheets';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+
+/** The iOS number pads have no minus sign. */
+export const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface FieldProps {
   label: string;

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import {memo, type ReactNode} from 'react';
@@ -46,6 +47,10 @@ function getRowType(row: LogRow): string {
 
 export function LogList({rows, isGoodClap, onOpen, onDelete}: LogListProps): ReactNode {
   const styles = useStyles();
+  // Rows in a hidden tab can measure 0, and the list would then render every one of them.
+  if (!useIsFocused()) {
+    return null;
+  }
   return (
     <FlashList
       data={rows}

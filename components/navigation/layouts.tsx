@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../generic/Button';
 import {Header} from '../generic/Header';
 import {useRootNavigation} from '../generic/navigation';
-import {ScreenFrame} from '../generic/ScreenFrame';
 import {ExportButton} from '../log/ExportButton';
+import {RouteFrame} from './RouteFrame';
 
 interface LayoutProps {
   route: {name: string};
@@ -25,13 +25,13 @@ function BackButton(): ReactNode {
 }
 
 export function renderStackLayout({children}: LayoutProps): ReactElement {
-  return <ScreenFrame header={<Header left={<BackButton />} />}>{children}</ScreenFrame>;
+  return <RouteFrame header={<Header left={<BackButton />} />}>{children}</RouteFrame>;
 }
 
 export function renderTabLayout({route, children}: LayoutProps): ReactElement {
   return (
-    <ScreenFrame hasTabBar header={<Header right={route.name === 'Log' && <ExportButton />} />}>
+    <RouteFrame hasTabBar header={<Header right={route.name === 'Log' && <ExportButton />} />}>
       {children}
-    </ScreenFrame>
+    </RouteFrame>
   );
 }

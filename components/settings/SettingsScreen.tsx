@@ -12,6 +12,7 @@ import {Page} from '../generic/Page';
 import {Section, Stepper, SwitchRow, ValueRow} from '../generic/Rows';
 import {useServices} from '../generic/services';
 import {useAction} from '../generic/useAction';
+import {LatencyTrimField} from '../ltc/LatencyTrimField';
 import {LegalLinks} from '../paywall/LegalScreens';
 import {SubscriptionSection} from '../paywall/SubscriptionSection';
 import {FrameRateField} from '../projects/FrameRateField';
@@ -79,6 +80,9 @@ export function SettingsScreen(): ReactNode {
         <Hint>{t('settings.preRollHint')}</Hint>
       </Section>
       <SubscriptionSection />
+      <Section title={t('clock.actions.ltc')}>
+        <LatencyTrimField />
+      </Section>
       <PermissionsSection />
       <Section title={t('settings.data')}>
         <Hint>{t('settings.dataHint')}</Hint>
