@@ -34,7 +34,7 @@ interface FakeState {
   isPending: boolean;
 }
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   store: StoreApi<FakeState>;
   setOutcome(outcome: FakeOutcome): void;
   /** Starts, renews or ends the subscription outside the app. */
