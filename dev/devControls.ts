@@ -44,7 +44,7 @@ export function defineDevAction(
   devActions.set(name, {label, runAction});
 }
 
-export function setDevSwitch(name: string, value: string): void {
+function setDevSwitch(name: string, value: string): void {
   const devSwitch = devSwitches.get(name);
   if (!devSwitch?.options.includes(value)) {
     throw new Error(`name and value must identify a switch option, received ${name}=${value}`);
@@ -52,7 +52,7 @@ export function setDevSwitch(name: string, value: string): void {
   devSwitch.store.setState(value);
 }
 
-export function runDevAction(name: string, ...args: unknown[]): unknown {
+function runDevAction(name: string, ...args: unknown[]): unknown {
   const action = devActions.get(name);
   if (!action) {
     throw new Error(`name must identify an action, received ${name}`);

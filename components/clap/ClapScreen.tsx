@@ -20,7 +20,7 @@ import {useAction} from '../generic/useAction';
 import {useLayoutSize} from '../generic/useLayoutSize';
 import {useSheet} from '../generic/useSheet';
 import {useWakeLock} from '../generic/useWakeLock';
-import {getLoggedMessage} from '../log/entryText';
+import {getLoggedMessage, listSceneAndTake} from '../log/entryText';
 import {RouteFrame} from '../navigation/RouteFrame';
 import {Flash} from './Flash';
 import {SlateBoard} from './SlateBoard';
@@ -85,6 +85,10 @@ export function ClapScreen(): ReactNode {
           <View style={styles.main}>
             <SwipeTarget
               aria-label={t('clock.actions.clap')}
+              accessibilityHint={listSceneAndTake(
+                {scene: project.currentScene, take: project.currentTake},
+                t,
+              ).join(', ')}
               direction="down"
               onPress={() => slate.triggerClap(project)}
               onSwipe={navigation.goBack}

@@ -4,6 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../stylesheets';
 import {Logo, Wordmark} from './Logo';
 
+export const HEADER_HEIGHT = 56;
+
 export function Header({left, right}: {left?: ReactNode; right?: ReactNode}): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -26,6 +28,6 @@ export function Header({left, right}: {left?: ReactNode; right?: ReactNode}): Re
 const useStyles = createThemedStyles(colors => ({
   bar: {flexDirection: 'row', alignItems: 'center', backgroundColor: colors.navigationBar},
   left: {flex: 1, alignItems: 'flex-start'},
-  brand: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 56},
+  brand: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: HEADER_HEIGHT},
   right: {flex: 1, alignItems: 'flex-end'},
 }));

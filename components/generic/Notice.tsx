@@ -9,7 +9,12 @@ import {AppText} from './AppText';
 import {Button} from './Button';
 import {Icon, type IconSource} from './Icon';
 
-const TONE_ICONS = {info: Info, success: CircleCheck, warning: TriangleAlert, error: CircleAlert};
+export const TONE_ICONS = {
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
 
 export interface NoticeProps {
   message: string;

@@ -55,7 +55,7 @@ function Digits({text, startIndex, endIndex, fontSize, color, testID}: DigitsPro
       <AnimatedTextInput
         testID={testID}
         readOnly
-        tabIndex={-1}
+        aria-disabled
         allowFontScaling={false}
         animatedProps={animatedProps}
         style={[
