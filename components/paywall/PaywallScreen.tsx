@@ -12,10 +12,10 @@ import {Header} from '../generic/Header';
 import {useRootNavigation} from '../generic/navigation';
 import {Notice} from '../generic/Notice';
 import {Page} from '../generic/Page';
-import {ScreenFrame} from '../generic/ScreenFrame';
 import {useServices} from '../generic/services';
 import {useShowToast} from '../generic/Toast';
 import {useIsCompact} from '../generic/useLayoutSize';
+import {RouteFrame} from '../navigation/RouteFrame';
 import {LegalLinks} from './LegalScreens';
 import {ProFeatureList} from './ProFeatureList';
 import {SubscriptionNotice} from './SubscriptionNotices';
@@ -95,7 +95,7 @@ export function PaywallScreen(): ReactNode {
     </>
   );
   return (
-    <ScreenFrame header={<Header right={closeButton} />}>
+    <RouteFrame header={<Header right={closeButton} />}>
       <Page title={t('billing.title')} footer={hasFooter && controls}>
         <SubscriptionNotice />
         <ProFeatureList />
@@ -103,7 +103,7 @@ export function PaywallScreen(): ReactNode {
         <Hint>{t('billing.renewalTerms')}</Hint>
         <LegalLinks />
       </Page>
-    </ScreenFrame>
+    </RouteFrame>
   );
 }
 
