@@ -1,11 +1,10 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform} from 'react-native';
 import {useStore} from 'zustand';
 import {LATENCY_TRIM_RANGE_MS, parseDecimal, settingsSchema} from '../../models';
 import {Button} from '../generic/Button';
 import {FailureNotice} from '../generic/FailureNotice';
-import {TextField} from '../generic/Field';
+import {SIGNED_KEYBOARD_TYPE, TextField} from '../generic/Field';
 import {useServices} from '../generic/services';
 import {useAction} from '../generic/useAction';
 
@@ -42,7 +41,7 @@ export function LatencyTrimField(): ReactNode {
         label={t('ltc.trim.label')}
         hint={t('ltc.trim.hint')}
         error={draft?.isInvalid ? t('ltc.trim.invalid', LATENCY_TRIM_RANGE_MS) : undefined}
-        keyboardType={Platform.select({ios: 'numbers-and-punctuation', android: 'numeric'})}
+        keyboardType={SIGNED_KEYBOARD_TYPE}
         enterKeyHint="done"
         autoCorrect={false}
         value={draft?.text ?? String(trimMs)}

@@ -7,7 +7,7 @@ interface QueueState {
   onBufferEnded(): void;
 }
 
-export interface QueueMixer {
+interface QueueMixer {
   getRenderedSampleCount(): number;
   createQueue(startSampleIndex: number, onBufferEnded: () => void): AudioBufferQueue;
   /** Overwrites both arrays with the next samples. */

@@ -19,7 +19,7 @@ const BEEP_MARGIN_MS = 25;
 const MAX_BEEP_DELAY_MS = 15;
 const ROOM_BEEP_AMPLITUDE = 0.9;
 
-export interface AudioSessionState extends AudioEngineState {
+interface AudioSessionState extends AudioEngineState {
   /** Where the clap beep goes. `wireless` includes AirPlay; `none` means that LTC leaves no spare channel. */
   beepRoute: 'speaker' | 'cable' | 'wireless' | 'none';
   /** False while LTC is started, also when it is paused. */

@@ -1,6 +1,5 @@
 export {
   type AudioSessionManager,
-  type AudioSessionState,
   createAudioSessionManager,
   type LtcReservation,
 } from './audioSessionManager';
@@ -9,4 +8,3 @@ export type {ChannelPeaks, LtcQueue} from './ltcQueue';
 export type {AudioPlayer} from './player';
 export {getCableLevelDb, isCableRoute, MIC_ATTENUATION_DB} from './routing';
 export {convertDbToGain, convertMsToSamples, convertSamplesToMs, measurePeak} from './samples';
-export type {Waveform} from './waveform';

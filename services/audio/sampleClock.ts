@@ -20,7 +20,7 @@ interface Observation {
   offsetMs: number;
 }
 
-export interface SampleClock {
+interface SampleClock {
   /** Records that `sampleIndex` occurred at or before `monotonicMs`. The index must increase. */
   addObservation(sampleIndex: number, monotonicMs: number): void;
   getMonotonicMs(sampleIndex: number): number;

@@ -1,1 +1,1 @@
-export {createLtcOutputService, type LtcOutputService, type LtcStatus} from './ltcOutputService';
+export {createLtcOutputService, type LtcOutputService} from './ltcOutputService';

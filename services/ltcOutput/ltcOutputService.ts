@@ -19,7 +19,7 @@ import {createSteeredSignal, type SteeredSignal} from './steeredSignal';
 /** A start misses its deadline only when the JS thread is preempted during it. */
 const MAX_START_ATTEMPT_COUNT = 5;
 
-export type LtcStatus = 'stopped' | 'starting' | 'running' | 'noCable' | 'interrupted' | 'failed';
+type LtcStatus = 'stopped' | 'starting' | 'running' | 'noCable' | 'interrupted' | 'failed';
 
 export interface LtcOutputState {
   /** `noCable` and `interrupted` are pauses: the signal resumes in phase by itself. */

@@ -1,6 +1,6 @@
 import workletUrl from './tap.worklet.js?url';
 
-export interface TapChunk {
+interface TapChunk {
   channels: [Float32Array, Float32Array];
   startSampleIndex: number;
 }
