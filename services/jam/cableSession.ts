@@ -16,7 +16,7 @@ const FRAME_TIMEOUT_MS = 300;
 const PUBLISH_INTERVAL_MS = 90;
 export const MIN_INPUT_LEVEL_DB = -66;
 
-export interface CableJamState {
+interface CableJamState {
   status: 'noSignal' | 'noTimecode' | 'rateMismatch' | 'settling' | 'ready' | 'applied' | 'failed';
   /** At least `MIN_INPUT_LEVEL_DB`. */
   levelDb: number;
@@ -26,7 +26,7 @@ export interface CableJamState {
   master: {frameIndex: number; userBits: string; offsetFrames: number} | null;
 }
 
-export interface CableJamSession {
+interface CableJamSession {
   store: StoreApi<CableJamState>;
   /** Opens the audio input, or opens it again. A failure becomes the status `failed`. */
   startListening(): Promise<void>;

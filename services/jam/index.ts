@@ -1,9 +1,4 @@
-export {
-  type CableJamSession,
-  type CableJamState,
-  createCableJamSession,
-  MIN_INPUT_LEVEL_DB,
-} from './cableSession';
+export {createCableJamSession, MIN_INPUT_LEVEL_DB} from './cableSession';
 export {
   type CameraJamSession,
   type CameraJamState,
