@@ -1,8 +1,8 @@
 import {memo, type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {CameraViewProps, Framing} from '../../platform/camera';
-import {CORNER_RADIUS, createThemedStyles, layout, SLATE_COLORS} from '../../stylesheets';
+import {CORNER_RADIUS, layout, SLATE_COLORS} from '../../stylesheets';
 import {useServices} from '../generic/services';
 import {useLayoutSize} from '../generic/useLayoutSize';
 
@@ -25,7 +25,6 @@ export const Viewfinder = memo(function ViewfinderView({
 }: ViewfinderProps): ReactNode {
   const {t} = useTranslation();
   const {CameraView} = useServices();
-  const styles = useStyles();
   const {width, height, onLayout} = useLayoutSize();
   const framing = useMemo(() => computeFraming(width, height), [width, height]);
   return (
@@ -41,7 +40,7 @@ export const Viewfinder = memo(function ViewfinderView({
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
     minHeight: 120,
@@ -56,5 +55,5 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: SLATE_COLORS.running,
     pointerEvents: 'none',
   },
-  readyBox: {borderColor: colors.success},
-}));
+  readyBox: {borderColor: SLATE_COLORS.ready},
+});
