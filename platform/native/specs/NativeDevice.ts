@@ -1,6 +1,6 @@
 import {TurboModuleRegistry, type CodegenTypes, type TurboModule} from 'react-native';
 
-export type AudioPort = {
+type AudioPort = {
   /**
    * `wired` is an analog jack or Lightning adapter. `other` covers AirPlay, HDMI and car audio.
    * `none` is the iOS input while the audio session category does not record.
@@ -12,7 +12,7 @@ export type AudioPort = {
   channelCount: number;
 };
 
-export type AudioRoute = {
+type AudioRoute = {
   output: AudioPort;
   input: AudioPort;
 };
