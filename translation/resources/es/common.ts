@@ -1,0 +1,65 @@
+import type en from '../en/common';
+
+export default {
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  save: 'Guardar',
+  tryAgain: 'Reintentar',
+  undo: 'Deshacer',
+  loading: 'Cargando…',
+  pro: 'Pro',
+  scene: 'Escena',
+  take: 'Toma',
+  chapter: 'Capítulo',
+  part: 'Parte',
+  timecode: 'Código de tiempo',
+  frameRate: 'Cadencia',
+  dropFrame: 'Drop-frame',
+  rowLabel: '{{label}}:',
+  decrease: 'Reducir {{label}}',
+  increase: 'Aumentar {{label}}',
+  runningTimecode: 'Código de tiempo en marcha, {{time}}',
+  duration: {minutes: '{{minutes}} min', hours: '{{hours}} h {{minutes}} min'},
+  tabs: {
+    Clock: 'Reloj',
+    Log: 'Registro',
+    Projects: 'Proyectos',
+    Settings: 'Ajustes',
+  },
+  discard: {
+    question: '¿Descartar lo que has escrito?',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  saveFailed:
+    'No se ha guardado. Puede que el teléfono esté lleno: libera espacio y vuelve a intentarlo.',
+  inputErrors: {
+    required: {
+      name: 'Escribe un nombre de proyecto.',
+      text: 'Escribe una nota o toca una frase.',
+      scene: 'Escribe una escena.',
+      take: 'Escribe una toma.',
+    },
+    tooLong: 'Demasiado largo. Usa {{limit, number}} caracteres como máximo.',
+    nameTaken: 'Ya hay otro proyecto con este nombre.',
+    invalidTake: 'Usa un número entero de 1 a {{limit}}.',
+  },
+  permissions: {
+    microphoneOff: 'Micrófono desactivado: abre Ajustes',
+    cameraOff: 'Cámara desactivada: abre Ajustes',
+    openSettings: 'Abrir Ajustes',
+  },
+  startup: {
+    crashTitle: 'Algo ha fallado',
+    crashMessage: 'Todo lo que has guardado sigue en este teléfono. Reinicia para continuar.',
+    restart: 'Reiniciar',
+    storageTitle: 'No se han podido abrir tus proyectos',
+    storageMessage: 'No se ha cambiado nada. Libera espacio en el teléfono y vuelve a intentarlo.',
+    versionTitle: 'Actualiza Clapmark',
+    versionMessage:
+      'Tus proyectos se guardaron con una versión más reciente. Están intactos: actualiza la app para abrirlos.',
+  },
+} satisfies typeof en;

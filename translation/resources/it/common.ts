@@ -1,0 +1,61 @@
+import type en from '../en/common';
+
+export default {
+  back: 'Indietro',
+  cancel: 'Annulla',
+  close: 'Chiudi',
+  delete: 'Elimina',
+  done: 'Fine',
+  save: 'Salva',
+  tryAgain: 'Riprova',
+  undo: 'Annulla',
+  loading: 'Caricamento…',
+  pro: 'Pro',
+  scene: 'Scena',
+  take: 'Take',
+  chapter: 'Capitolo',
+  part: 'Parte',
+  timecode: 'Timecode',
+  frameRate: 'Frame rate',
+  dropFrame: 'Drop-frame',
+  rowLabel: '{{label}}:',
+  decrease: 'Diminuisci {{label}}',
+  increase: 'Aumenta {{label}}',
+  runningTimecode: 'Timecode in corso, {{time}}',
+  duration: {minutes: '{{minutes}} min', hours: '{{hours}} h {{minutes}} min'},
+  tabs: {
+    Clock: 'Orologio',
+    Log: 'Log',
+    Projects: 'Progetti',
+    Settings: 'Impostazioni',
+  },
+  discard: {question: 'Scartare ciò che hai scritto?', confirm: 'Scarta', cancel: 'Continua'},
+  saveFailed:
+    'Non salvato. La memoria del telefono potrebbe essere piena: libera spazio e riprova.',
+  inputErrors: {
+    required: {
+      name: 'Inserisci il nome del progetto.',
+      text: 'Scrivi una nota o tocca una frase.',
+      scene: 'Inserisci una scena.',
+      take: 'Inserisci il numero di take.',
+    },
+    tooLong: 'Troppo lungo. Usa al massimo {{limit, number}} caratteri.',
+    nameTaken: 'Un altro progetto ha già questo nome.',
+    invalidTake: 'Usa un numero intero da 1 a {{limit}}.',
+  },
+  permissions: {
+    microphoneOff: 'Microfono disattivato: apri Impostazioni',
+    cameraOff: 'Fotocamera disattivata: apri Impostazioni',
+    openSettings: 'Apri Impostazioni',
+  },
+  startup: {
+    crashTitle: 'Qualcosa è andato storto',
+    crashMessage: 'Tutto ciò che hai salvato è ancora su questo telefono. Riavvia per continuare.',
+    restart: 'Riavvia',
+    storageTitle: 'Impossibile aprire i tuoi progetti',
+    storageMessage: 'Non è stato modificato nulla. Libera spazio sul telefono e riprova.',
+    versionTitle: 'Aggiorna Clapmark',
+    versionMessage:
+      'I tuoi progetti sono stati salvati con una versione più recente. Sono intatti: aggiorna l’app per aprirli.',
+  },
+} satisfies typeof en;
