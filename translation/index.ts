@@ -1,15 +1,13 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 import {createInstance, type i18n} from 'i18next';
-import en from './resources/en';
+import {RESOURCES} from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: {translation: typeof en};
+    resources: typeof RESOURCES.en;
   }
 }
-
-const RESOURCES = {en: {translation: en}};
 
 /** Uses the first supported tag of `languageTags`. Its region selects the date and number formats. */
 export function createTranslation(languageTags: string[]): i18n {
