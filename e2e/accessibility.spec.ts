@@ -7,7 +7,9 @@ test.describe.configure({timeout: 400_000});
 
 async function findAxeViolations(page) {
   const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
-  return violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+  );
 }
 
 for (const {name, hasAxeCheck, ...options} of [
@@ -23,7 +25,9 @@ for (const {name, hasAxeCheck, ...options} of [
     test('every screen is accessible and unclipped', async ({app, page, locale}) => {
       await tourScreens(app, locale, async screenName => {
         const violations = hasAxeCheck ? await findAxeViolations(page) : [];
-        expect.soft([...violations, ...(await page.evaluate(findLayoutProblems))], screenName).toEqual([]);
+        expect
+          .soft([...violations, ...(await page.evaluate(findLayoutProblems))], screenName)
+          .toEqual([]);
         await page.screenshot({path: `.cache/screens/${name}/${screenName}.png`});
       });
     });

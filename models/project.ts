@@ -30,3 +30,12 @@ export const projectSchema = z.object({
 });
 
 export type Project = z.infer<typeof projectSchema>;
+
+export const EMPTY_LOG_FIELDS = {
+  sequenceCounter: 0,
+  entryCount: 0,
+  latestEntryId: null,
+  slatedTakes: [],
+  deletedEntryIds: [],
+  isDeleted: false,
+} satisfies Partial<Project>;

@@ -8,16 +8,26 @@ import {launchApp} from '../support/testDevice';
 const AUDIO_PATH = 'audio/myleaf40-o9ekox5v/3.wav';
 
 function listRecords(prefix) {
-  return Object.keys(records).filter(key => key.startsWith(prefix)).map(key => records[key]);
+  return Object.keys(records)
+    .filter(key => key.startsWith(prefix))
+    .map(key => records[key]);
 }
 
 test('storage version 1 opens whole', async () => {
   const device = createFakeDevice();
   device.clocks.rebootDevice(2 * 3_600_000);
-  Object.entries(records).forEach(([key, value]) => device.storedValues.set(key, JSON.stringify(value)));
+  Object.entries(records).forEach(([key, value]) =>
+    device.storedValues.set(key, JSON.stringify(value)),
+  );
   await device.fileSystem.makeDirectory(dirname(`/data/${AUDIO_PATH}`));
-  await device.fileSystem.appendBytes(`/data/${AUDIO_PATH}`, readFileSync(`${__dirname}/../fixtures/storage-v1/${AUDIO_PATH}`));
-  const offlineBilling = {onChange: jest.fn(), getStatus: () => Promise.reject(new Error('offline'))};
+  await device.fileSystem.appendBytes(
+    `/data/${AUDIO_PATH}`,
+    readFileSync(`${__dirname}/../fixtures/storage-v1/${AUDIO_PATH}`),
+  );
+  const offlineBilling = {
+    onChange: jest.fn(),
+    getStatus: () => Promise.reject(new Error('offline')),
+  };
   const app = await launchApp(device, {billing: offlineBilling});
 
   const projects = selectProjects(app.projects.store.getState()).reverse();
@@ -28,7 +38,10 @@ test('storage version 1 opens whole', async () => {
   expect(app.settings.store.getState()).toMatchObject(records.settings);
   expect(app.exports.store.getState()).toMatchObject(records.exportPreferences);
   expect(app.billing.store.getState().isPro).toBe(true);
-  expect(app.clock.store.getState().sync).toMatchObject({userBits: '270107A1', jams: records.syncState.jams});
+  expect(app.clock.store.getState().sync).toMatchObject({
+    userBits: '270107A1',
+    jams: records.syncState.jams,
+  });
   expect(app.clock.createTimestamp('29.97DF').tcText).toBe('14:59:57;04');
   const player = await app.voice.loadPlayer(entries.find(entry => entry.type === 'voice'));
   expect(player.durationSec).toBeCloseTo(0.219, 3);

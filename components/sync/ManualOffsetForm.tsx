@@ -1,6 +1,6 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Platform, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {getManualOffsetMs, isJammed} from '../../services/clock';
 import {describeOffset, OFFSET_UNITS, type OffsetUnit, parseOffsetMs} from '../../services/jam';
@@ -8,14 +8,11 @@ import {layout} from '../../stylesheets';
 import {Button} from '../generic/Button';
 import {ChoiceGroup} from '../generic/ChoiceGroup';
 import {FailureNotice} from '../generic/FailureNotice';
-import {Field, TextField} from '../generic/Field';
+import {Field, SIGNED_KEYBOARD_TYPE, TextField} from '../generic/Field';
 import {useFrameRate, useServices} from '../generic/services';
 import {useShowToast} from '../generic/Toast';
 import {useAction} from '../generic/useAction';
 import {formatSign} from './syncText';
-
-/** The numeric keypads of iOS have no sign. */
-const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface Draft {
   text: string;

@@ -5,7 +5,9 @@ export function findLayoutProblems() {
   const isShown = element => element.checkVisibility() && !element.closest('svg, select');
   const problems = [];
 
-  for (const control of root.querySelectorAll('button, [role=radio], [role=tab], textarea, input:not([readonly], [role=switch])')) {
+  for (const control of root.querySelectorAll(
+    'button, [role=radio], [role=tab], textarea, input:not([readonly], [role=switch])',
+  )) {
     const {width, height} = control.getBoundingClientRect();
     if (isShown(control) && Math.min(width, height) < MIN_TARGET_SIZE) {
       problems.push(`target of ${width}x${height}: ${control.ariaLabel ?? control.textContent}`);
@@ -16,7 +18,10 @@ export function findLayoutProblems() {
     for (let ancestor = element; ancestor; ancestor = ancestor.parentElement) {
       const {overflowX, textOverflow, display} = getComputedStyle(ancestor);
       const {left, right} = ancestor.getBoundingClientRect();
-      if (overflowX === 'auto' || (textOverflow === 'ellipsis' && ancestor.closest('[data-testid=log-row]'))) {
+      if (
+        overflowX === 'auto' ||
+        (textOverflow === 'ellipsis' && ancestor.closest('[data-testid=log-row]'))
+      ) {
         return null;
       }
       if (display !== 'contents' && (rectangle.left < left - 1 || rectangle.right > right + 1)) {
@@ -29,7 +34,9 @@ export function findLayoutProblems() {
   const range = document.createRange();
   while (walker.nextNode()) {
     const node = walker.currentNode;
-    for (const word of isShown(node.parentElement) ? node.textContent.matchAll(/[^\s\u00ad/-]+/g) : []) {
+    for (const word of isShown(node.parentElement)
+      ? node.textContent.matchAll(/[^\s\u00ad/-]+/g)
+      : []) {
       range.setStart(node, word.index);
       range.setEnd(node, word.index + word[0].length);
       const lines = [...range.getClientRects()].filter(line => line.width > 0);

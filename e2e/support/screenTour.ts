@@ -31,7 +31,9 @@ export async function tourScreens(app: AppDriver, locale, visitScreen) {
   await app.launchWithSampleShoot();
   await showScreen('clock-free');
   await openScreen('source', 'clock.pill.phone', closeSheet);
-  await openScreen('scene', 'clock.editScene', closeSheet, {scene: (await app.readEntries()).at(-1).scene});
+  await openScreen('scene', 'clock.editScene', closeSheet, {
+    scene: (await app.readEntries()).at(-1).scene,
+  });
   await openScreen('note', 'clock.actions.note', closeSheet);
   await openScreen('slate', 'clock.actions.clap');
   await openScreen('slate-options', 'slate.options', closeSheet);
@@ -44,9 +46,13 @@ export async function tourScreens(app: AppDriver, locale, visitScreen) {
   await openScreen('marker', 'log.types.goodTake', goBack);
 
   await tapButton('clock.actions.voice');
-  await expect(app.getText(new RegExp(t('voice.preRollHeld', {seconds: '([3-9]|1\\d)', maxSeconds: 15})))).toBeVisible();
+  await expect(
+    app.getText(new RegExp(t('voice.preRollHeld', {seconds: '([3-9]|1\\d)', maxSeconds: 15}))),
+  ).toBeVisible();
   await tapButton('voice.record');
-  await expect(app.getText(new RegExp(t('voice.progress', {position: '0:(0[1-9]|1\\d)', duration: '2:00'})))).toBeVisible();
+  await expect(
+    app.getText(new RegExp(t('voice.progress', {position: '0:(0[1-9]|1\\d)', duration: '2:00'}))),
+  ).toBeVisible();
   await showScreen('voice');
   await tapButton('voice.stopRecording');
   await goBack();

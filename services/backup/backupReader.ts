@@ -1,5 +1,5 @@
 import {z, type ZodType} from 'zod';
-import type {Entry, FrameRate, Project} from '../../models';
+import {EMPTY_LOG_FIELDS, type Entry, type FrameRate, type Project} from '../../models';
 import type {ProgressListener} from '../../platform/archives';
 import {scaleProgress} from '../sharing';
 import {formatTimecode, getFrameRate, wrapFrames} from '../timecode';
@@ -24,12 +24,7 @@ const UNASSIGNED_ENTRY_FIELDS = {id: '', projectId: '', sequenceNumber: 0};
 const UNASSIGNED_PROJECT_FIELDS = {
   id: '',
   archived: false,
-  sequenceCounter: 0,
-  entryCount: 0,
-  latestEntryId: null,
-  slatedTakes: [],
-  deletedEntryIds: [],
-  isDeleted: false,
+  ...EMPTY_LOG_FIELDS,
 };
 
 interface BackupContent {

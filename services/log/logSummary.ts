@@ -1,11 +1,9 @@
-import type {Entry, Project} from '../../models';
+import {EMPTY_LOG_FIELDS, type Entry, type Project} from '../../models';
 
 type LogSummary = Pick<Project, 'entryCount' | 'latestEntryId' | 'slatedTakes'>;
 
-const EMPTY_SUMMARY: LogSummary = {entryCount: 0, latestEntryId: null, slatedTakes: []};
-
 /** Returns the summary of a log that consists of `base` followed by `entries`. */
-export function summarizeLog(entries: Entry[], base = EMPTY_SUMMARY): LogSummary {
+export function summarizeLog(entries: Entry[], base: LogSummary = EMPTY_LOG_FIELDS): LogSummary {
   const takeByScene = new Map(base.slatedTakes);
   for (const {type, scene, take} of entries) {
     if (type === 'clap' && scene !== undefined && take !== undefined) {

@@ -1,5 +1,6 @@
 import type {StoreApi} from 'zustand/vanilla';
 import {
+  EMPTY_LOG_FIELDS,
   type Fps,
   InputError,
   MAX_TAKE,
@@ -137,12 +138,7 @@ export function createProjectService({
           currentTake: 1,
           chapter: 1,
           part: 1,
-          sequenceCounter: 0,
-          entryCount: 0,
-          latestEntryId: null,
-          slatedTakes: [],
-          deletedEntryIds: [],
-          isDeleted: false,
+          ...EMPTY_LOG_FIELDS,
         };
         assertNameAvailable(project);
         await insertProject(project, project.id);
