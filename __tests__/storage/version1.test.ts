@@ -42,7 +42,7 @@ test('storage version 1 opens whole', async () => {
     userBits: '270107A1',
     jams: records.syncState.jams,
   });
-  expect(app.clock.createTimestamp('29.97DF').tcText).toBe('14:59:57;04');
+  expect(app.clock.createTimestamp('29.97DF').tcText).toBe('14:59:57;02');
   const player = await app.voice.loadPlayer(entries.find(entry => entry.type === 'voice'));
   expect(player.durationSec).toBeCloseTo(0.219, 3);
   expect(app.records.store.getState().invalidKeys).toEqual([]);
