@@ -1,12 +1,6 @@
 import fc from 'fast-check';
 import {strFromU8, unzipSync} from 'fflate';
-import {createDevArchives} from '../../dev/fakes/archives';
-import {createFakeClocks} from '../../dev/fakes/clocks';
-import {createDevFileSystem} from '../../dev/fakes/fileSystem';
-import {createMemoryKeyValueStore} from '../../dev/fakes/keyValueStore';
-import {createFakeLifecycle} from '../../dev/fakes/lifecycle';
-import {createDevPdfRenderer} from '../../dev/fakes/pdfRenderer';
-import {createDevSharing} from '../../dev/fakes/sharing';
+import {createFakeDevice} from '../../dev/fakes/device';
 import {createSampleShoot} from '../../dev/sampleShoot';
 import {createExportService} from '../../services/export';
 import {createSharingService} from '../../services/sharing';
@@ -22,27 +16,13 @@ import {
 
 const project = createProject();
 
-async function createFixture({
-  keyValueStore = createMemoryKeyValueStore(),
-  decimalSeparator = '.',
-} = {}) {
-  const fileSystem = createDevFileSystem();
-  const pdfRenderer = createDevPdfRenderer(fileSystem);
-  const sharedFiles = [];
-  const service = await createExportService({
-    fileSystem,
-    pdfRenderer,
-    records: createRecordStore(keyValueStore),
-    locale: {getDecimalSeparator: () => decimalSeparator},
-    sharing: createSharingService({
-      fileSystem,
-      archives: createDevArchives(fileSystem),
-      sharing: createDevSharing(fileSystem, file => sharedFiles.push(file)),
-      clocks: createFakeClocks('2027-01-07T18:00:00Z'),
-      lifecycle: createFakeLifecycle(),
-    }),
-  });
-  return {service, fileSystem, pdfRenderer, keyValueStore, sharedFiles};
+async function createFixture({device = createFakeDevice(), decimalSeparator = '.'} = {}) {
+  const locale = {getLanguageTags: () => ['en'], getDecimalSeparator: () => decimalSeparator};
+  const adapters = device.createAdapters();
+  const records = createRecordStore(adapters.keyValueStore);
+  const sharing = createSharingService(adapters);
+  const service = await createExportService({...adapters, locale, records, sharing});
+  return {...adapters, service, device, sharedFiles: device.sharedFiles};
 }
 
 test('several timelines are shared as one ZIP', async () => {
@@ -62,19 +42,21 @@ test('several timelines are shared as one ZIP', async () => {
 test.each(['csv', 'premiereXml', 'pdf', 'editorPackage'])(
   'a slow %s export yields to the event loop and reports increasing progress',
   async format => {
-    const {service} = await createFixture();
+    const {service, sharedFiles} = await createFixture();
     const request = {format, ...createSampleShoot({entryCount: 600})};
     let nowMs = Date.now();
     const clock = jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 20));
-    const timerCallback = jest.fn();
-    setTimeout(timerCallback, 0);
     const percentages = [];
-    await service.shareExport(request, {
+    const timerCallback = jest.fn(() => sharedFiles.length);
+    const result = service.shareExport(request, {
       onProgress: fraction => percentages.push(Math.round(fraction * 100)),
     });
+    setTimeout(timerCallback, 0);
+    await result;
     clock.mockRestore();
 
-    expect(timerCallback).toHaveBeenCalled();
+    expect(timerCallback).toHaveReturnedWith(0);
+    expect(sharedFiles).toHaveLength(1);
     expect(new Set(percentages).size).toBeGreaterThan(4);
     expect(percentages).toEqual(percentages.toSorted((a, b) => a - b));
     expect(percentages.at(-1)).toBe(100);
@@ -82,13 +64,13 @@ test.each(['csv', 'premiereXml', 'pdf', 'editorPackage'])(
 );
 
 test('the delimiter defaults by decimal separator, and choices survive a restart', async () => {
-  const {service, keyValueStore} = await createFixture({decimalSeparator: ','});
+  const {service, device} = await createFixture({decimalSeparator: ','});
   expect(service.store.getState()).toMatchObject({format: 'pdf', delimiter: ';'});
   expect((await createFixture()).service.store.getState().delimiter).toBe(',');
 
   service.updatePreferences({format: 'csv', delimiter: ','});
   await new Promise(setImmediate);
-  const restarted = await createFixture({keyValueStore, decimalSeparator: ','});
+  const restarted = await createFixture({device, decimalSeparator: ','});
   expect(restarted.service.store.getState()).toMatchObject({format: 'csv', delimiter: ','});
 });
 

@@ -1,20 +1,22 @@
 import {type ReactNode, type Ref, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type TextInput, View} from 'react-native';
-import {formatEntryType, formatSceneAndTake, joinParts} from '../../services/export';
+import type {TextInput} from 'react-native';
+import {
+  ALIGNMENT_MODES,
+  formatEntryType,
+  formatSceneAndTake,
+  joinParts,
+} from '../../services/export';
 import {formatFrameRate} from '../../services/timecode';
-import {layout} from '../../stylesheets';
-import {Hint} from '../generic/AppText';
 import {ChoiceGroup} from '../generic/ChoiceGroup';
 import {Field, TextField} from '../generic/Field';
 import {Notice} from '../generic/Notice';
-import {SwitchRow, ValueRow} from '../generic/Rows';
+import {SwitchRow} from '../generic/Rows';
 import {Select} from '../generic/Select';
 import type {ExportForm} from './useExportForm';
 
 /** A platform picker renders all of its options at once. */
 const MAX_CLAP_OPTION_COUNT = 500;
-const ALIGNMENT_MODES = ['timecode', 'clap'] as const;
 
 interface AlignmentFieldsProps {
   form: ExportForm;
@@ -44,7 +46,7 @@ function ClapFields({form, flashInputRef, hasFlashError}: AlignmentFieldsProps):
     ? t('export.alignment.flashInvalid', {frameRate: formatFrameRate(form.frameRate)})
     : t('export.alignment.flashRequired');
   return (
-    <View style={layout.stack}>
+    <>
       <Field
         label={t('export.alignment.clapLabel')}
         isLabelHidden
@@ -79,29 +81,27 @@ function ClapFields({form, flashInputRef, hasFlashError}: AlignmentFieldsProps):
           />
         </>
       )}
-    </View>
+    </>
   );
 }
 
 export function AlignmentFields(props: AlignmentFieldsProps): ReactNode {
   const {alignmentMode, updatePreferences} = props.form;
   const {t} = useTranslation();
+  const isClapAligned = alignmentMode === 'clap';
   return (
     <>
-      <ValueRow label={t('export.alignment.label')}>
+      <Field
+        label={t('export.alignment.label')}
+        hint={isClapAligned ? undefined : t('export.alignment.hint')}>
         <ChoiceGroup
-          appearance="pills"
           label={t('export.alignment.label')}
           options={ALIGNMENT_MODES.map(value => ({value, label: t(`export.alignment.${value}`)}))}
           value={alignmentMode}
           onChange={value => updatePreferences({alignmentMode: value})}
         />
-      </ValueRow>
-      {alignmentMode === 'clap' ? (
-        <ClapFields {...props} />
-      ) : (
-        <Hint style={layout.centeredText}>{t('export.alignment.hint')}</Hint>
-      )}
+      </Field>
+      {isClapAligned && <ClapFields {...props} />}
     </>
   );
 }

@@ -113,12 +113,12 @@ export function ExportSheet({project, ...controls}: SheetControls & {project: Pr
             onChange={value => updatePreferences({delimiter: value})}
           />
         )}
-        <AlignmentFields
-          form={form}
-          flashInputRef={flashInputRef}
-          hasFlashError={!request && form.flashText === rejectedFlashText}
-        />
       </View>
+      <AlignmentFields
+        form={form}
+        flashInputRef={flashInputRef}
+        hasFlashError={!request && form.flashText === rejectedFlashText}
+      />
       {request && <SummaryPanel request={request} />}
     </Sheet>
   );

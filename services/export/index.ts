@@ -5,4 +5,4 @@ export {filterShootDays} from './plan';
 export * from './request';
 export * from './summary';
 export {buildExportFiles} from './textFiles';
-export type {ExportPreferences} from './preferences';
+export {ALIGNMENT_MODES, type ExportPreferences} from './preferences';

@@ -4,10 +4,12 @@ import type {Locale} from '../../platform/locale';
 import {EXPORT_PREFERENCES_KEY, type RecordStore} from '../storage';
 import {CSV_DELIMITERS, EXPORT_FORMATS} from './request';
 
+export const ALIGNMENT_MODES = ['timecode', 'clap'] as const;
+
 const preferencesSchema = z.object({
   format: z.enum(EXPORT_FORMATS),
   delimiter: z.enum(CSV_DELIMITERS),
-  alignmentMode: z.enum(['timecode', 'clap']),
+  alignmentMode: z.enum(ALIGNMENT_MODES),
   hasCameraKeptRolling: z.boolean(),
 });
 

@@ -10,9 +10,13 @@ const BYTE_ORDER_MARK = '\ufeff';
 const COLUMNS = ['timecode', 'type', 'scene', 'take', 'clap', 'chapter', 'part', 'text'];
 /** Spreadsheets evaluate a cell that starts with one of these, even when it is quoted. */
 const FORMULA_PREFIX = /^[=+\-@＝＋－＠\t\r\n]/;
+/** Matches most cells, and only those that need no escaping. */
+const PLAIN_CELL = /^\w[ !#-\ud7ff]*$/;
 
 function escapeCell(text = ''): string {
-  return removeInvalidCharacters(text).replace(FORMULA_PREFIX, "'$&").replaceAll('"', '""');
+  return text === '' || PLAIN_CELL.test(text)
+    ? text
+    : removeInvalidCharacters(text).replace(FORMULA_PREFIX, "'$&").replaceAll('"', '""');
 }
 
 /** Quotes every cell, because drop-frame timecode contains a semicolon. */

@@ -100,7 +100,7 @@ function createDocument(plan: ExportPlan, dialect: Dialect, segment: Segment): T
 function createEdlWriter(dialect: Dialect): TextWriter {
   return {
     fileSuffix: dialect.fileSuffix,
-    // EDL has no media type, and Android's file providers append `.txt` to `text/plain`.
+    // EDL has no media type, and a receiving app may append `.txt` to `text/plain`.
     mimeType: 'application/octet-stream',
     async listDocuments(plan) {
       const segments: Segment[] = [];
