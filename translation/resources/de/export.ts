@@ -39,7 +39,7 @@ export default {
   delimiter: {label: 'Trennzeichen', comma: 'Komma', semicolon: 'Semikolon'},
   alignment: {
     label: 'Anlegen nach',
-    timecode: 'Timecode',
+    timecode: 'TC',
     clap: 'Klappe',
     hint: 'Kamera ohne Timecode? Lege nach einer Klappe an.',
     noClap: 'An diesen Tagen gibt es keine Klappe. Wähle andere Tage oder lege nach Timecode an.',

@@ -61,5 +61,5 @@ export default {
     falseStart: 'Fehlstart',
   },
   markerHint:
-    'Tippe nach dem „Aus“ auf „Kopierer“. Die Klappen dieser Szene und dieses Takes werden mit markiert.',
+    'Tippe nach dem „Aus“ auf „Kopierer“. Die Klappen dieser Szene und dieses Takes werden ebenfalls markiert.',
 } satisfies typeof en;

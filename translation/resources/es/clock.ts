@@ -19,7 +19,7 @@ export default {
   pill: {
     phone: 'Reloj del teléfono',
     manual: 'Desfase {{offset}}',
-    jammedNow: 'Jam ahora mismo',
+    jammedNow: 'Jam recién hecho',
     jammed: 'Jam hace {{duration}}',
   },
   source: {

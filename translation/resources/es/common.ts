@@ -29,11 +29,7 @@ export default {
     Projects: 'Proyectos',
     Settings: 'Ajustes',
   },
-  discard: {
-    question: '¿Descartar lo que has escrito?',
-    confirm: 'Descartar',
-    cancel: 'Seguir editando',
-  },
+  discard: {question: '¿Descartar lo que has escrito?', confirm: 'Descartar', cancel: 'Conservar'},
   saveFailed:
     'No se ha guardado. Puede que el teléfono esté lleno: libera espacio y vuelve a intentarlo.',
   inputErrors: {

@@ -39,8 +39,8 @@ export default {
   delimiter: {label: 'Separador', comma: 'Coma', semicolon: 'Punto y coma'},
   alignment: {
     label: 'Alinear con',
-    timecode: 'Código de tiempo',
-    clap: 'Una claqueta',
+    timecode: 'TC',
+    clap: 'Claqueta',
     hint: '¿Cámara sin código de tiempo? Alinea con una claqueta.',
     noClap: 'En estas fechas no hay claquetas. Elige otras o alinea con el código de tiempo.',
     clapLabel: 'Claqueta',

@@ -29,7 +29,7 @@ export default {
     Projects: 'Projets',
     Settings: 'Réglages',
   },
-  discard: {question: 'Abandonner votre saisie ?', confirm: 'Abandonner', cancel: 'Continuer'},
+  discard: {question: 'Abandonner votre saisie ?', confirm: 'Abandonner', cancel: 'Conserver'},
   saveFailed:
     'Non enregistré. Le stockage du téléphone est peut-être plein : libérez de l’espace, puis réessayez.',
   inputErrors: {

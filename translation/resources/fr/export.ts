@@ -40,7 +40,7 @@ export default {
   alignment: {
     label: 'Caler sur',
     timecode: 'Timecode',
-    clap: 'Un clap',
+    clap: 'Clap',
     hint: 'Caméra sans timecode ? Calez sur un clap.',
     noClap: 'Il n’y a aucun clap à ces dates. Choisissez d’autres dates ou calez sur le timecode.',
     clapLabel: 'Clap',

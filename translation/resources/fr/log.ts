@@ -29,7 +29,7 @@ export default {
   },
   typeFilter: 'Filtrer par type',
   sceneFilter: 'Filtrer par séquence',
-  allScenes: 'Toutes les séq.',
+  allScenes: 'Toutes les séquences',
   empty: 'Aucune entrée – touchez « Clap » ou « Note »',
   goToClock: 'Aller à l’horloge',
   noMatches: 'Aucune entrée ne correspond',

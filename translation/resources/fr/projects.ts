@@ -6,7 +6,7 @@ export default {
   name: 'Nom du projet',
   namePlaceholder: 'Jour 1',
   frameRateHint: 'La même que votre caméra. Non modifiable ensuite.',
-  create: 'Créer le projet',
+  create: 'Créer un projet',
   new: 'Nouveau projet',
   search: 'Rechercher un projet',
   empty: 'Aucun projet pour l’instant',

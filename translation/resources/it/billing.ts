@@ -9,7 +9,7 @@ export default {
       detail: 'Leggi TC esterni, imposta offset, misura la deriva',
     },
     voice: {title: 'Note vocali', detail: 'Con pre-roll, trascritte su questo telefono'},
-    markers: {title: 'Marker', detail: 'Buona, Parte successiva e Capitolo successivo'},
+    markers: {title: 'Marker', detail: 'Buona, Nuova parte e Nuovo capitolo'},
     exports: {title: 'CSV, XML ed EDL', detail: 'Per Premiere, Resolve, Final Cut e Avid'},
   },
   prices: {

@@ -23,7 +23,7 @@ export default {
     jammed: 'Jam {{duration}} fa',
   },
   source: {
-    title: 'Sorgente del timecode',
+    title: 'Sorgente timecode',
     label: 'Sorgente',
     names: {
       phone: 'Ora del telefono',

@@ -29,7 +29,7 @@ export default {
     Projects: 'Progetti',
     Settings: 'Impostazioni',
   },
-  discard: {question: 'Scartare ciò che hai scritto?', confirm: 'Scarta', cancel: 'Continua'},
+  discard: {question: 'Scartare ciò che hai scritto?', confirm: 'Scarta', cancel: 'Mantieni'},
   saveFailed:
     'Non salvato. La memoria del telefono potrebbe essere piena: libera spazio e riprova.',
   inputErrors: {

@@ -39,7 +39,7 @@ export default {
   alignment: {
     label: 'Allinea con',
     timecode: 'Timecode',
-    clap: 'Un ciak',
+    clap: 'Ciak',
     hint: 'Camera senza timecode? Allinea con un ciak.',
     noClap: 'In queste date non ci sono ciak. Scegli altre date o allinea con il timecode.',
     clapLabel: 'Ciak',
@@ -79,8 +79,7 @@ export default {
     },
     omitted_one: '{{count, number}} voce cade fuori dalla timeline e viene esclusa.',
     omitted_other: '{{count, number}} voci cadono fuori dalla timeline e vengono escluse.',
-    tooFewChapters:
-      'YouTube richiede almeno tre capitoli. Aggiungine con Marker › Capitolo successivo.',
+    tooFewChapters: 'YouTube richiede almeno tre capitoli. Aggiungine con Marker › Nuovo capitolo.',
     shortChapter:
       'Su YouTube ogni capitolo deve durare almeno 10 secondi. Elimina dal log il marker di capitolo in più.',
   },
@@ -90,8 +89,8 @@ export default {
       note: 'Nota',
       voice: 'Nota vocale',
       goodTake: 'Buona',
-      nextPart: 'Parte successiva',
-      nextChapter: 'Capitolo successivo',
+      nextPart: 'Nuova parte',
+      nextChapter: 'Nuovo capitolo',
     },
     scene: 'Scena',
     take: 'Take',

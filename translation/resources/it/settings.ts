@@ -10,11 +10,7 @@ export default {
   seconds: '{{seconds}} s',
   permissions: 'Autorizzazioni',
   permissionNames: {microphone: 'Microfono', camera: 'Fotocamera'},
-  permissionStatuses: {
-    granted: 'Accesso consentito',
-    requestable: 'Richiesta se serve',
-    denied: 'Accesso negato',
-  },
+  permissionStatuses: {granted: 'Consentito', requestable: 'Richiesta se serve', denied: 'Negato'},
   data: 'I tuoi dati',
   dataHint:
     'I tuoi progetti restano su questo telefono e sono esclusi dai backup nel cloud. Per trasferirne uno, apri «Progetti», crea un backup dalle sue opzioni e ripristina quel file sul nuovo telefono.',

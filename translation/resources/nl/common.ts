@@ -29,7 +29,7 @@ export default {
     Projects: 'Projecten',
     Settings: 'Instellingen',
   },
-  discard: {question: 'Je invoer weggooien?', confirm: 'Weggooien', cancel: 'Verder typen'},
+  discard: {question: 'Je invoer weggooien?', confirm: 'Weggooien', cancel: 'Behouden'},
   saveFailed:
     'Niet opgeslagen. De telefoon is misschien vol: maak ruimte vrij en probeer het opnieuw.',
   inputErrors: {

@@ -40,7 +40,7 @@ export default {
   alignment: {
     label: 'Uitlijnen op',
     timecode: 'Tijdcode',
-    clap: 'Een klap',
+    clap: 'Klap',
     hint: 'Camera zonder tijdcode? Lijn uit op een klap.',
     noClap: 'Op deze datums is er geen klap. Kies andere datums of lijn uit op tijdcode.',
     clapLabel: 'Klap',

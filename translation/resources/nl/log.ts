@@ -55,7 +55,7 @@ export default {
     comment: 'Opmerking',
   },
   phrases: {
-    boom: 'Boom in beeld',
+    boom: 'Hengel in beeld',
     focus: 'Onscherp',
     plane: 'Vliegtuig',
     falseStart: 'Valse start',
