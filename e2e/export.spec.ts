@@ -130,6 +130,22 @@ test('lining up with a clap puts its take on the typed position', async ({app, p
   );
   expect(await exportCsvRows(app)).toHaveLength(entries.length - clapIndex);
   expect((await new AxeBuilder({page}).include('[role=dialog]').analyze()).violations).toEqual([]);
+
+  await sheet.getByRole('combobox', {name: 'Clap'}).selectOption(entries[nextClapIndex].id);
+  await expect(flashField).toHaveValue('');
+});
+
+test('the dates return to the whole project when the chosen day is deleted', async ({app}) => {
+  await app.launchWithSampleShoot({entryCount: 501});
+  const sheet = await openExportSheet(app);
+  await sheet.getByRole('combobox', {name: 'Dates'}).selectOption('2027-01-05');
+  await expect(sheet.getByRole('status')).toHaveText(/^1 entry\./);
+  await app.closeSheetWith('Close');
+  await app.getLogRows().first().click();
+  await app.closeSheetWith('Delete');
+
+  await openExportSheet(app);
+  await expect(sheet.getByRole('status')).toHaveText(/^500 entries\./);
 });
 
 test('a Pro format opens the Paywall, is remembered, and is locked again after expiry', async ({

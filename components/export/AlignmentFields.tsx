@@ -55,7 +55,7 @@ function ClapFields({form, flashInputRef, hasFlashError}: AlignmentFieldsProps):
           label={t('export.alignment.clapLabel')}
           options={clapOptions}
           value={clapEntryId}
-          onChange={value => updateFields({clapEntryId: value})}
+          onChange={value => updateFields({clapEntryId: value, flashText: ''})}
         />
       </Field>
       {form.needsFlashPosition && (
@@ -71,7 +71,7 @@ function ClapFields({form, flashInputRef, hasFlashError}: AlignmentFieldsProps):
             selectTextOnFocus
             isMonospace
             value={flashText}
-            onChangeText={value => updateFields({flashText: value})}
+            onChangeText={value => updateFields({clapEntryId, flashText: value})}
           />
           <SwitchRow
             label={t('export.alignment.keptRolling')}

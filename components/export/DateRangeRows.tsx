@@ -33,7 +33,7 @@ export function DateRangeRows({form}: {form: ExportForm}): ReactNode {
           ...(dates.length > 1 ? [{value: CUSTOM_RANGE, label: t('export.dates.range')}] : []),
           ...[...dateOptions].reverse(),
         ]}
-        value={isCustomRange ? CUSTOM_RANGE : (dateRange?.firstDate ?? WHOLE_PROJECT)}
+        value={isCustomRange && dateRange ? CUSTOM_RANGE : (dateRange?.firstDate ?? WHOLE_PROJECT)}
         onChange={selectDates}
       />
       {isCustomRange && dateRange && (

@@ -20,6 +20,7 @@ interface ExportFields {
   isCustomRange: boolean;
   reelName: string;
   clapEntryId?: string;
+  /** Applies to the clap with `clapEntryId` only. */
   flashText: string;
 }
 
@@ -47,9 +48,13 @@ export function useExportForm(project: Project, entries: Entry[]): ExportForm {
     flashText: '',
   });
 
-  const {dateRange} = fields;
   const days = useMemo(() => splitShootDays(entries), [entries]);
   const dates = useMemo(() => [...new Set(days.map(({date}) => date))].sort(), [days]);
+  // A chosen day disappears when its entries are deleted between two openings.
+  const dateRange =
+    fields.dateRange && Object.values(fields.dateRange).every(date => dates.includes(date))
+      ? fields.dateRange
+      : undefined;
   const claps = useMemo(
     () =>
       filterShootDays(days, dateRange).flatMap(day =>
@@ -64,7 +69,8 @@ export function useExportForm(project: Project, entries: Entry[]): ExportForm {
   const needsFlashPosition = format !== 'youtubeChapters';
   const defaultClap = claps.at(needsFlashPosition ? -1 : 0);
   const clapEntryId = (claps.find(({id}) => id === fields.clapEntryId) ?? defaultClap)?.id;
-  const flashFrameIndex = needsFlashPosition ? parseTimecode(fields.flashText, frameRate) : 0;
+  const flashText = clapEntryId === fields.clapEntryId ? fields.flashText : '';
+  const flashFrameIndex = needsFlashPosition ? parseTimecode(flashText, frameRate) : 0;
 
   const request = useMemo(() => {
     const selection = {format, project, entries, dateRange};
@@ -88,6 +94,8 @@ export function useExportForm(project: Project, entries: Entry[]): ExportForm {
   return {
     ...preferences,
     ...fields,
+    dateRange,
+    flashText,
     format,
     clapEntryId,
     frameRate,

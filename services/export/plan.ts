@@ -15,8 +15,9 @@ export interface ExportPlan {
   delimiter: CsvDelimiter;
   labels: ExportLabels;
   languageTag: string;
+  /** Empty for a CSV or PDF by timecode, which lists `events` in one table. */
   timelines: Timeline[];
-  /** The events of all timelines. */
+  /** Every exported event, in the order in which the entries happened. */
   events: TimelineEvent[];
   alignedClap?: TimelineEvent;
   /** Entries that the clap alignment moved outside the timeline. */
@@ -69,7 +70,8 @@ export async function createExportPlan(request: ExportRequest): Promise<ExportPl
     languageTag: request.languageTag ?? 'en',
   };
   if (!alignment) {
-    const timelines = await alignByTimecode(events, frameRate);
+    const isTable = format === 'csv' || format === 'pdf';
+    const timelines = isTable ? [] : await alignByTimecode(events, frameRate);
     return {...settings, timelines, events, omittedCount: 0};
   }
 
