@@ -70,19 +70,25 @@ export function checkBackupRules(): void {
     'android:dataExtractionRules': '@xml/data_extraction_rules',
     'android:fullBackupContent': '@xml/backup_rules',
   });
-  const appFiles = {domain: 'file', path: '.'};
-  const expectedRules: [string, string, Record<string, string>][] = [
-    ['xml/data_extraction_rules.xml', 'cloud-backup/exclude', appFiles],
-    ['xml/data_extraction_rules.xml', 'device-transfer/include', appFiles],
-    ['xml/backup_rules.xml', 'full-backup-content/exclude', appFiles],
+  const expectedRules: [string, string, Record<string, string>?][] = [
+    ['xml/data_extraction_rules.xml', 'cloud-backup/exclude'],
+    ['xml/data_extraction_rules.xml', 'device-transfer/include'],
+    ['xml/backup_rules.xml', 'full-backup-content/exclude'],
     [
       'xml-v28/backup_rules.xml',
       'full-backup-content/include',
-      {...appFiles, requireFlags: 'deviceToDeviceTransfer'},
+      {requireFlags: 'deviceToDeviceTransfer'},
     ],
   ];
   for (const [fileName, elementPath, attributes] of expectedRules) {
-    assertHasElement(`${RESOURCE_DIRECTORY}/${fileName}`, elementPath, attributes);
+    // AsyncStorage uses `Context.getDatabasePath`, although its docs name the files directory.
+    for (const domain of ['file', 'database']) {
+      assertHasElement(`${RESOURCE_DIRECTORY}/${fileName}`, elementPath, {
+        domain,
+        path: '.',
+        ...attributes,
+      });
+    }
   }
 }
 

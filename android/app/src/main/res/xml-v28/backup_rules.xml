@@ -2,4 +2,5 @@
 <!-- Android 9 to 11. An include rule excludes everything that it does not match. -->
 <full-backup-content>
     <include domain="file" path="." requireFlags="deviceToDeviceTransfer" />
+    <include domain="database" path="." requireFlags="deviceToDeviceTransfer" />
 </full-backup-content>

@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- Android 12 and later. The "file" domain holds AsyncStorage's database and the voice notes. -->
+<!-- Android 12 and later. AsyncStorage is in the "database" domain, voice notes are in "file". -->
 <data-extraction-rules>
     <cloud-backup>
         <exclude domain="root" path="." />
@@ -10,5 +10,6 @@
     </cloud-backup>
     <device-transfer>
         <include domain="file" path="." />
+        <include domain="database" path="." />
     </device-transfer>
 </data-extraction-rules>
