@@ -62,4 +62,6 @@ export default {
   },
   markerHint:
     'Tippe nach dem „Aus“ auf „Kopierer“. Die Klappen dieser Szene und dieses Takes werden ebenfalls markiert.',
+  unslatedTake: 'Für Take {{number}} gab es noch keine Klappe.',
+  markTake: 'Take {{number}} markieren',
 } satisfies typeof en;

@@ -52,4 +52,6 @@ export default {
     falseStart: 'False start',
   },
   markerHint: 'Tap Good Take after “cut”. The claps of this scene and take are marked good too.',
+  unslatedTake: 'Take {{number}} has not been slated yet.',
+  markTake: 'Mark take {{number}}',
 };

@@ -60,4 +60,6 @@ export default {
   },
   markerHint:
     'Toca «Toma buena» tras el «corten». Las claquetas de esta escena y toma también se marcan como buenas.',
+  unslatedTake: 'La toma {{number}} aún no tiene claqueta.',
+  markTake: 'Marcar toma {{number}}',
 } satisfies typeof en;

@@ -62,4 +62,6 @@ export default {
   },
   markerHint:
     'Touchez « Bonne prise » après le « coupez ». Les claps de cette séquence et de cette prise sont aussi marqués comme bons.',
+  unslatedTake: 'La prise {{number}} n’a pas encore été clapée.',
+  markTake: 'Marquer la prise {{number}}',
 } satisfies typeof en;

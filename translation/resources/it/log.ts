@@ -61,4 +61,6 @@ export default {
   },
   markerHint:
     'Tocca «Buona» dopo lo «stop». Vengono segnati anche i ciak con la stessa scena e lo stesso numero di take.',
+  unslatedTake: 'La take {{number}} non ha ancora un ciak.',
+  markTake: 'Segna take {{number}}',
 } satisfies typeof en;

@@ -62,4 +62,6 @@ export default {
   },
   markerHint:
     'Tik na de ‘cut’ op ‘Goede take’. De klappen van deze scène en take worden ook als goed gemarkeerd.',
+  unslatedTake: 'Take {{number}} heeft nog geen klap.',
+  markTake: 'Take {{number}} markeren',
 } satisfies typeof en;
