@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {getChromiumLaunchOptions} from './dev/server/chromium';
+import {getChromiumLaunchOptions} from './dev/server/chromium.mts';
 
 export default defineConfig({
   testDir: 'e2e',

@@ -1,6 +1,6 @@
 import {transformAsync} from '@babel/core';
 import {defineConfig, type Plugin} from 'vite';
-import {createPdfPlugin} from './server/pdfPlugin';
+import {createPdfPlugin} from './server/pdfPlugin.mts';
 
 const workletsPlugin: Plugin = {
   name: 'worklets',

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {unzipSync} from 'fflate';
-import {PDF_ROUTE} from '../dev/server/pdfRoute';
+import {PDF_ROUTE} from '../dev/server/pdfRoute.mts';
 import {
   exportCsvRows,
   exportFile,

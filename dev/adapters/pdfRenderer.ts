@@ -1,7 +1,7 @@
 import type {FileSystem} from '../../platform/fileSystem';
 import type {PdfRenderer} from '../../platform/pdfRenderer';
 import {createDevPdfRenderer} from '../fakes/pdfRenderer';
-import {PDF_ROUTE} from '../server/pdfRoute';
+import {PDF_ROUTE} from '../server/pdfRoute.mts';
 
 /** A page cannot print itself to a file, so the dev server prints with Chromium. */
 export function createBrowserPdfRenderer(fileSystem: FileSystem): PdfRenderer {

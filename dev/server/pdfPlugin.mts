@@ -2,8 +2,8 @@ import type {IncomingMessage, ServerResponse} from 'node:http';
 import {text} from 'node:stream/consumers';
 import {chromium} from 'playwright-core';
 import type {Connect, Plugin} from 'vite';
-import {getChromiumLaunchOptions} from './chromium';
-import {PDF_ROUTE} from './pdfRoute';
+import {getChromiumLaunchOptions} from './chromium.mts';
+import {PDF_ROUTE} from './pdfRoute.mts';
 
 async function printHtml(html: string): Promise<Buffer> {
   const browser = await chromium.launch(getChromiumLaunchOptions());
