@@ -158,7 +158,7 @@ function readYoutubeChapters(content) {
   };
 }
 
-const READERS = {
+export const READERS = {
   csv: readCsv,
   premiereXml: readPremiereXml,
   davinciEdl: readResolveEdl,
