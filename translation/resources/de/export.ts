@@ -70,7 +70,8 @@ export default {
       csv: 'Lässt sich in Excel, Numbers oder Google Tabellen öffnen.',
       premiereXml:
         'Wähle in Premiere Pro Datei › Importieren und lege dein Material in die neue Sequenz.',
-      davinciEdl: 'Wähle in Resolve unter Timelines › Importieren die Timeline-Marker aus EDL.',
+      davinciEdl:
+        'Klicke in Resolve rechts auf die Timeline und wähle unter Timelines › Importieren die Timeline-Marker aus EDL.',
       locatorEdl: 'Importiere die Datei als EDL; Notizen und Kopierer werden zu Locators.',
       editorPackage: 'Eine ZIP-Datei mit PDF, CSV, XML, EDL und den Sprachaufnahmen.',
       fcpxml:

@@ -72,7 +72,8 @@ export default {
       csv: 'Opens in Excel, Numbers or Sheets.',
       premiereXml:
         'In Premiere Pro, choose File › Import and add your footage to the new sequence.',
-      davinciEdl: 'In Resolve, choose Timelines › Import › Timeline Markers from EDL.',
+      davinciEdl:
+        'In Resolve, right-click the timeline and choose Timelines › Import › Timeline Markers from EDL.',
       locatorEdl: 'Import it as an EDL; notes and good takes become locators.',
       editorPackage: 'One ZIP with the PDF, CSV, XML, EDL and voice files.',
       fcpxml:

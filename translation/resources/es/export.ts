@@ -70,7 +70,8 @@ export default {
       csv: 'Se abre en Excel, Numbers o Sheets.',
       premiereXml:
         'En Premiere Pro, elige Archivo › Importar y añade tu material a la nueva secuencia.',
-      davinciEdl: 'En Resolve, elige Líneas de tiempo › Importar y luego los marcadores desde EDL.',
+      davinciEdl:
+        'En Resolve, haz clic derecho en la línea de tiempo, elige Líneas de tiempo › Importar y luego los marcadores desde EDL.',
       locatorEdl:
         'Impórtalo como EDL; las notas y las tomas buenas se convierten en localizadores.',
       editorPackage: 'Un ZIP con los archivos PDF, CSV, XML, EDL y de voz.',

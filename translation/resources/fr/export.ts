@@ -71,7 +71,7 @@ export default {
       premiereXml:
         'Dans Premiere Pro, choisissez Fichier › Importer et ajoutez vos rushes à la nouvelle séquence.',
       davinciEdl:
-        'Dans Resolve, choisissez Timelines › Importer, puis les marqueurs de timeline depuis une EDL.',
+        'Dans Resolve, faites un clic droit sur la timeline, choisissez Timelines › Importer, puis les marqueurs de timeline depuis une EDL.',
       locatorEdl:
         'Importez le fichier comme EDL ; les notes et les bonnes prises deviennent des locators.',
       editorPackage: 'Un ZIP avec les fichiers PDF, CSV, XML, EDL et les notes vocales.',

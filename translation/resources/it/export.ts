@@ -69,7 +69,8 @@ export default {
       csv: 'Si apre in Excel, Numbers o Fogli Google.',
       premiereXml:
         'In Premiere Pro, scegli File › Importa e aggiungi il girato alla nuova sequenza.',
-      davinciEdl: 'In Resolve, scegli Timeline › Importa e poi i marker della timeline da EDL.',
+      davinciEdl:
+        'In Resolve, fai clic destro sulla timeline, scegli Timeline › Importa e poi i marker della timeline da EDL.',
       locatorEdl: 'Importa il file come EDL; le note e le buone diventano locator.',
       editorPackage: 'Uno ZIP con i file PDF, CSV, XML, EDL e le note vocali.',
       fcpxml:

@@ -70,7 +70,8 @@ export default {
       csv: 'Te openen in Excel, Numbers of Google Spreadsheets.',
       premiereXml:
         'Kies in Premiere Pro File › Import en voeg je materiaal toe aan de nieuwe sequence.',
-      davinciEdl: 'Kies in Resolve Timelines › Import › Timeline Markers from EDL.',
+      davinciEdl:
+        'Klik in Resolve met rechts op de tijdlijn en kies Timelines › Import › Timeline Markers from EDL.',
       locatorEdl: 'Importeer het als EDL; notities en goede takes worden locators.',
       editorPackage: 'Eén ZIP met de PDF, CSV, XML, EDL en spraakbestanden.',
       fcpxml:
