@@ -20,7 +20,7 @@ async function expectMarkerLocked(app: AppDriver) {
   await expect(getPaywall(app)).toBeVisible();
 }
 
-test('acceptance 5: Marker on the free tier opens the Paywall and creates no entry', async ({
+test('acceptance check 5: Marker on the free tier opens the Paywall and creates no entry', async ({
   app,
 }) => {
   await openPaywall(app);
@@ -30,7 +30,7 @@ test('acceptance 5: Marker on the free tier opens the Paywall and creates no ent
 });
 
 for (const storeOutcome of ['offline', 'cached']) {
-  test(`acceptance 12: CSV is locked 8 days after the last check, store ${storeOutcome}`, async ({
+  test(`acceptance check 12: CSV is locked 8 days after the last check, store ${storeOutcome}`, async ({
     app,
     page,
   }) => {

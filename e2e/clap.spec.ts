@@ -101,7 +101,38 @@ test('a clap on a full disk is reported and can be retried', async ({app, page})
   const [, tcText] = /clap at (\S+) was not saved/.exec(
     await page.getByRole('alert').textContent(),
   );
+  await app.tapButton('Close');
   await app.setDevSwitch('disk', 'available');
   await app.tapButton('Try again');
   await expect.poll(() => app.readEntries()).toMatchObject([{clapNumber: 1, tcText}]);
+});
+
+test.describe('on a touch screen', () => {
+  test.use({hasTouch: true});
+
+  test('each tap logs one clap, also while a thumb rests on the slate', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await app.launchWithProject();
+    await app.tapButton('Clap');
+    await page.getByTestId('slate').tap();
+    const session = await context.newCDPSession(page);
+    const dispatchTouch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', {type, touchPoints});
+    const [thumb, finger] = [
+      {id: 1, x: 8, y: 500},
+      {id: 2, x: 200, y: 300},
+    ];
+    await dispatchTouch('touchStart', [thumb]);
+    await Promise.all([
+      dispatchTouch('touchStart', [thumb, finger]),
+      dispatchTouch('touchEnd', [finger]),
+    ]);
+    await expect(page.getByTestId('slate-clap')).toHaveText('3');
+    await dispatchTouch('touchEnd', []);
+    await app.tapButton('Close');
+    expect(await app.readEntries()).toHaveLength(2);
+  });
 });

@@ -50,7 +50,7 @@ async function expectClockToMatchMaster(app, frameRate = '25') {
 }
 
 for (const frameRate of ['25', '23.976', '29.97DF']) {
-  test(`acceptance 9: a camera jam at ${frameRate} matches the slate, also after 4 h and a restart`, async ({
+  test(`acceptance check 9: a camera jam at ${frameRate} matches the slate, also after 4 h and a restart`, async ({
     app,
     page,
   }) => {
@@ -219,6 +219,7 @@ test('a manual offset accepts signs and a decimal comma, and applies only when c
   await expect(app.getText(/^Enter a number/)).toBeVisible();
   expect((await readSyncState(app)).offsetMs).toBe(-1500);
   await app.tapButton('Use phone clock');
+  await app.tapButton('Switch');
   await expect.poll(() => readSyncState(app)).toMatchObject({source: 'phone', offsetMs: 0});
 });
 

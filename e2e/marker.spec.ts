@@ -25,3 +25,13 @@ test('Good Take marks the claps of its take in the Log', async ({app}) => {
   await app.openTab('Log');
   await expect(app.getLogRows()).toHaveText([/Good Take/, /Clap 2 · Good/, /Clap 1Scene/]);
 });
+
+test('after Next take, the take that was just slated can still be marked', async ({app}) => {
+  await app.slateClaps();
+  await app.tapButton('Increase Take');
+  await app.tapButton('Marker');
+  await app.tapButton('Mark take 1');
+  await expect
+    .poll(() => app.readEntries())
+    .toMatchObject([{take: 1}, {type: 'goodTake', take: 1}]);
+});

@@ -86,7 +86,9 @@ test.describe('with a paused clock', () => {
     await app.page.clock.runFor(50);
   }
 
-  test('after 20 s, a 5 s note lasts 20 s with 15 s of pre-roll', async ({app}) => {
+  test('acceptance check 7: after 20 s, a 5 s note lasts 20 s with 15 s of pre-roll', async ({
+    app,
+  }) => {
     await openVoiceFor(app, 20_000);
     await expect(app.getText('Pre-roll: 15 of 15 s')).toBeVisible();
     await holdRecord(app, 5000);
@@ -96,7 +98,7 @@ test.describe('with a paused clock', () => {
     await expect(app.getText(`Voice note logged at ${entry.tcText}`)).toBeVisible();
   });
 
-  test('after 4 s, a note has 4 s of pre-roll', async ({app}) => {
+  test('acceptance check 8: after 4 s, a note has 4 s of pre-roll', async ({app}) => {
     await openVoiceFor(app, 4000);
     await holdRecord(app, 1000);
     expect(await expectGaplessNote(app)).toMatchObject({
@@ -117,7 +119,7 @@ test.describe('with a paused clock', () => {
   });
 });
 
-test('a denied microphone leaves notes working, and is rechecked after Settings', async ({
+test('acceptance check 10: a denied microphone leaves notes working, and is rechecked after Settings', async ({
   app,
   page,
 }) => {

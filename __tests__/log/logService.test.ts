@@ -66,11 +66,14 @@ test('a deletion can be undone for 5 s, at the original index', async () => {
   expect(await readTexts(await launchApp(app.device))).toEqual(['a', 'c']);
 });
 
-test('on a full disk a write is rejected and a deletion succeeds', async () => {
+test('on a full disk a write is rejected while deletion and undo succeed', async () => {
   const app = await launchWithProject();
   const [, entry] = await Promise.all(['kept', 'deleted'].map(text => logNote(app, text)));
   app.device.interceptMutation = createFullDiskInterceptor(() => true);
   await expect(logNote(app, 'rejected')).rejects.toThrow('ENOSPC');
+  await app.log.deleteEntry(entry);
+  await app.log.restoreEntry(entry);
+  expect(await readTexts(app)).toEqual(['kept', 'deleted']);
   await app.log.deleteEntry(entry);
   await jest.advanceTimersByTimeAsync(5000);
   const restarted = await launchApp(app.device);
@@ -100,4 +103,11 @@ test('moving or deleting a clap updates the slated takes, and never frees its nu
   expect(getProject().slatedTakes).toEqual([['7B', 4]]);
   await log.discardEntry(clap);
   expect(getProject()).toMatchObject({slatedTakes: [], clapCounter: 1});
+});
+
+test('a marker logged during an undo keeps its counters', async () => {
+  const {log, getProject} = await launchWithProject();
+  const marker = await log.logMarker(getProject().id, 'nextPart');
+  await Promise.all([log.undoMarker(marker), log.logMarker(getProject().id, 'nextChapter')]);
+  expect(getProject()).toMatchObject({chapter: 2, part: 1, entryCount: 1});
 });

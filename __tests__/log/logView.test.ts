@@ -1,5 +1,6 @@
 import {createLogView, indexEntry, splitShootDays} from '../../services/log';
-import en from '../../translation/resources/en';
+import {createTranslation} from '../../translation';
+import {getSearchLabels} from '../../translation/searchLabels';
 
 function createEntry(localTime, fields = {}) {
   return {
@@ -20,7 +21,14 @@ const ENTRIES = [
   }),
   createEntry('07T09:02', {id: 'good', type: 'goodTake', scene: '12A', take: 3}),
   createEntry('08T09:00', {id: 'street', text: 'Straße (wide) ПЛАН', scene: '5'}),
-  createEntry('08T09:01', {id: 'otherClap', type: 'clap', clapNumber: 28, scene: '5', take: 3}),
+  createEntry('08T09:01', {
+    id: 'otherClap',
+    type: 'clap',
+    clapNumber: 28,
+    isMos: true,
+    scene: '5',
+    take: 3,
+  }),
 ];
 const view = createLogView(ENTRIES.map(indexEntry));
 
@@ -29,7 +37,7 @@ function queryIds(filter) {
     query: '',
     types: null,
     scene: null,
-    typeLabels: en.log.types,
+    labels: getSearchLabels(createTranslation(['en']).t),
     ...filter,
   });
   return rows.map(row => row.id ?? row);
@@ -56,9 +64,16 @@ test.each([
   ['план', 'street'],
   ['good take', 'good'],
   ['clap 27', 'clap'],
+  ['mos', 'otherClap'],
+  ['Scene 5 take 3', 'otherClap'],
+  ['scene 12 door', 'cafe'],
   ['09.01.00.02', 'cafe'],
 ])('the query %j matches %s only', (query, expectedId) => {
   expect(queryIds({query}).slice(1)).toEqual([expectedId]);
+});
+
+test('a number after a label must match whole', () => {
+  expect(queryIds({query: 'clap 2'})).toEqual([]);
 });
 
 test('the type and scene filters combine', () => {

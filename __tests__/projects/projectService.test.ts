@@ -52,6 +52,8 @@ test('deleting the last project removes its records and does not restart onboard
   const {projects, log, getProject, device} = await launchWithProject();
   const {id} = getProject();
   await log.logMarker(id, 'goodTake');
+  await projects.setArchived(id, true);
+  await projects.renameProject(id, 'Old');
   await projects.deleteProject(id);
   expect([...device.storedValues.keys()].filter(key => key.includes(id))).toEqual([]);
   expect(selectIsFirstLaunch((await launchApp(device)).projects.store.getState())).toBe(false);

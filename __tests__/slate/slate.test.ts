@@ -74,8 +74,8 @@ test('tail slate and MOS are recorded, last through the hold, and then reset', a
   expect(getFace()).toMatchObject({isTailSlate: false, isMos: false});
 });
 
-test('a failed write is never held, and a retry keeps its timecode', async () => {
-  const {slate, tapSlate, getFace, device, log} = await openSlate();
+test('a failed write is never held, and a retry keeps its timecode, scene and take', async () => {
+  const {slate, tapSlate, getFace, device, log, projects, getProject} = await openSlate();
   let isDiskFull = true;
   device.interceptMutation = createFullDiskInterceptor(() => isDiskFull);
   const heldEntries = new Set();
@@ -85,7 +85,8 @@ test('a failed write is never held, and a retry keeps its timecode', async () =>
   expect([...heldEntries]).toEqual([null]);
   const [{timestamp}] = slate.store.getState().failedClaps;
   isDiskFull = false;
+  await projects.setScene(getProject().id, '14');
   await slate.retryFailedClaps();
-  expect(log.store.getState().latestEntry).toMatchObject({...timestamp, clapNumber: 1});
+  expect(log.store.getState().latestEntry).toMatchObject({...timestamp, clapNumber: 1, scene: '1'});
   expect(slate.store.getState().failedClaps).toEqual([]);
 });

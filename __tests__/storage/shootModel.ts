@@ -29,14 +29,18 @@ export async function createShootModel(seed) {
       return new Promise(() => undefined);
     }
     const remainingCount = fault ? fault.remainingCount-- : Infinity;
-    if (fault?.kind === 'fullDisk' ? remainingCount > 0 || kind === 'remove' : remainingCount !== 0) {
+    if (
+      fault?.kind === 'fullDisk' ? remainingCount > 0 || kind === 'remove' : remainingCount !== 0
+    ) {
       return runMutation();
     }
     const current = Object.assign(fault, {hasFired: true, isKilled: fault.kind.startsWith('kill')});
     if (current.kind.endsWith('After')) {
       await runMutation();
     }
-    return current.isKilled ? new Promise(() => undefined) : Promise.reject(new Error('injected fault'));
+    return current.isKilled
+      ? new Promise(() => undefined)
+      : Promise.reject(new Error('injected fault'));
   };
 
   /** Runs all work that does not wait for a later timer. Resolves to null unless `promise` resolved. */
@@ -71,31 +75,46 @@ export async function createShootModel(seed) {
   }
 
   async function pickEntry(projectId) {
-    return random.pickItem((await app.log.readEntries(projectId)).filter(entry => allowedStates.has(entry.id)));
+    return random.pickItem(
+      (await app.log.readEntries(projectId)).filter(entry => allowedStates.has(entry.id)),
+    );
   }
 
   async function restartApp() {
     jest.clearAllTimers();
-    app = await launchApp(device, {filePicker: createDevFilePicker(device.fileSystem, async () => device.sharedFiles.pop().bytes)});
+    app = await launchApp(device, {
+      filePicker: createDevFilePicker(
+        device.fileSystem,
+        async () => device.sharedFiles.pop().bytes,
+      ),
+    });
     await jest.advanceTimersByTimeAsync(1);
   }
 
   const actions = {
     async createProject() {
-      const outcome = await settleTask(app.projects.createProject({name: String(random.getUniform()), fps: 25, dropFrame: false}));
+      const outcome = await settleTask(
+        app.projects.createProject({name: String(random.getUniform()), fps: 25, dropFrame: false}),
+      );
       if (outcome) {
         recordChange(outcome.value.id, PRESENT, true);
       }
     },
     async logClap(projectId) {
-      recordEntry((await settleTask(app.log.logClap(projectId, app.clock.createTimestamp('25'))))?.value);
+      recordEntry(
+        (await settleTask(app.log.logClap(projectId, app.clock.createTimestamp('25'))))?.value,
+      );
     },
     async logNote(projectId) {
       const input = {text: String(random.getUniform()), scene: '1', take: '1'};
-      recordEntry((await settleTask(app.log.logNote(projectId, app.clock.createTimestamp('25'), input)))?.value);
+      recordEntry(
+        (await settleTask(app.log.logNote(projectId, app.clock.createTimestamp('25'), input)))
+          ?.value,
+      );
     },
     async logMarker(projectId) {
-      const marker = (await settleTask(app.log.logMarker(projectId, random.pickItem(MARKER_TYPES))))?.value;
+      const marker = (await settleTask(app.log.logMarker(projectId, random.pickItem(MARKER_TYPES))))
+        ?.value;
       recordEntry(marker?.entry);
       if (marker && random.getUniform() < 0.3) {
         await settleTask(app.log.undoMarker(marker));
@@ -106,7 +125,11 @@ export async function createShootModel(seed) {
       const {recorder, store} = app.voice;
       const previousEntry = store.getState().savedEntry;
       const stopListening = recorder.startListening();
-      for (const runStep of [() => recorder.startRecording(app.getProject()), recorder.stopRecording, stopListening]) {
+      for (const runStep of [
+        () => recorder.startRecording(app.getProject()),
+        recorder.stopRecording,
+        stopListening,
+      ]) {
         await jest.advanceTimersByTimeAsync(150);
         runStep();
       }
@@ -115,7 +138,8 @@ export async function createShootModel(seed) {
       expect(isSaved || fault?.hasFired).toBe(true);
       recordEntry(isSaved ? store.getState().savedEntry : null);
     },
-    setScene: projectId => settleTask(app.projects.setScene(projectId, String(random.getInteger(1, 4)))),
+    setScene: projectId =>
+      settleTask(app.projects.setScene(projectId, String(random.getInteger(1, 4)))),
     async editEntry(projectId) {
       const entry = await pickEntry(projectId);
       const text = String(random.getUniform());
@@ -125,7 +149,9 @@ export async function createShootModel(seed) {
       }
     },
     async copyThroughBackup(projectId) {
-      const outcome = (await settleTask(app.backup.shareBackup(projectId))) && (await settleTask(app.backup.restoreBackup()));
+      const outcome =
+        (await settleTask(app.backup.shareBackup(projectId))) &&
+        (await settleTask(app.backup.restoreBackup()));
       if (outcome) {
         recordChange(outcome.value.id, PRESENT, true);
         const entries = await app.log.readEntries(outcome.value.id);
@@ -144,11 +170,16 @@ export async function createShootModel(seed) {
       recordChange(entry.id, ABSENT, !fault?.hasFired);
       if (outcome && random.getUniform() < 0.4) {
         const isRestored = await settleTask(app.log.restoreEntry(entry));
-allowedStates.set(entry.id, isRestored ? presentStates : [...presentStates, ABSENT]);
+        allowedStates.set(entry.id, isRestored ? presentStates : [...presentStates, ABSENT]);
       }
     },
     waitForTimers: () => jest.advanceTimersByTimeAsync(6000),
-    selectProject: () => settleTask(app.projects.selectProject(random.pickItem(selectProjects(app.projects.store.getState())).id)),
+    selectProject: () =>
+      settleTask(
+        app.projects.selectProject(
+          random.pickItem(selectProjects(app.projects.store.getState())).id,
+        ),
+      ),
     restartApp,
     async deleteProject(projectId) {
       recordChange(projectId, ABSENT, await settleTask(app.projects.deleteProject(projectId)));
@@ -159,16 +190,30 @@ allowedStates.set(entry.id, isRestored ? presentStates : [...presentStates, ABSE
     await restartApp();
     const projects = selectProjects(app.projects.store.getState());
     const entries = (await Promise.all(projects.map(({id}) => app.log.readEntries(id)))).flat();
-    const actualStates = new Map([...projects.map(({id}) => [id, PRESENT]), ...entries.map(entry => [entry.id, describeEntry(entry)])]);
-    const isInDeletedProject = id => id.includes('/') && allowedStates.get(id.split('/')[0]).includes(ABSENT);
-    const violations = [...allowedStates].filter(([id, states]) => !isInDeletedProject(id) && !states.includes(actualStates.get(id) ?? ABSENT));
+    const actualStates = new Map([
+      ...projects.map(({id}) => [id, PRESENT]),
+      ...entries.map(entry => [entry.id, describeEntry(entry)]),
+    ]);
+    const isInDeletedProject = id =>
+      id.includes('/') && allowedStates.get(id.split('/')[0]).includes(ABSENT);
+    const violations = [...allowedStates].filter(
+      ([id, states]) => !isInDeletedProject(id) && !states.includes(actualStates.get(id) ?? ABSENT),
+    );
     const files = await device.fileSystem.listFiles('/data');
     const getFile = entry => `/data/${entry.audioPath}`;
     expect({
       violations,
       orphanFiles: files.filter(file => !entries.some(entry => getFile(entry) === file)),
-      orphanKeys: [...device.storedValues.keys()].filter(key => key.startsWith('entry:') && !actualStates.has(key.slice('entry:'.length))),
-      entriesWithoutAudio: entries.filter(entry => entry.audioPath && allowedStates.has(entry.id) && !isInDeletedProject(entry.id) && !files.includes(getFile(entry))),
+      orphanKeys: [...device.storedValues.keys()].filter(
+        key => key.startsWith('entry:') && !actualStates.has(key.slice('entry:'.length)),
+      ),
+      entriesWithoutAudio: entries.filter(
+        entry =>
+          entry.audioPath &&
+          allowedStates.has(entry.id) &&
+          !isInDeletedProject(entry.id) &&
+          !files.includes(getFile(entry)),
+      ),
     }).toEqual({violations: [], orphanFiles: [], orphanKeys: [], entriesWithoutAudio: []});
   }
 

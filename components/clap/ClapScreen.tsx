@@ -11,7 +11,6 @@ import {CORNER_RADIUS, layout, SLATE_COLORS} from '../../stylesheets';
 import {FailureNotice} from '../generic/FailureNotice';
 import {Icon, type IconSource} from '../generic/Icon';
 import {useRootNavigation} from '../generic/navigation';
-import {Notice} from '../generic/Notice';
 import {useCurrentProject, useServices} from '../generic/services';
 import {SwipeTarget} from '../generic/SwipeTarget';
 import {useShowToast} from '../generic/Toast';
@@ -22,9 +21,11 @@ import {useSheet} from '../generic/useSheet';
 import {useWakeLock} from '../generic/useWakeLock';
 import {getLoggedMessage, listSceneAndTake} from '../log/entryText';
 import {RouteFrame} from '../navigation/RouteFrame';
+import {FailedClapNotice} from './FailedClapNotice';
 import {Flash} from './Flash';
 import {SlateBoard} from './SlateBoard';
 import {SlateOptionsSheet} from './SlateOptionsSheet';
+import {useTouchTaps} from './useTouchTaps';
 
 const DIMMED_BRIGHTNESS = 0.25;
 
@@ -63,6 +64,7 @@ export function ClapScreen(): ReactNode {
   const {width, height, onLayout} = useLayoutSize();
   const optionsSheet = useSheet();
   const action = useAction();
+  const tapHandlers = useTouchTaps(() => project && slate.triggerClap(project));
   const showToast = useShowToast();
   // A confirmation carries another timecode, which must not be filmed with the slate.
   useEffect(() => showToast(null), [showToast]);
@@ -74,7 +76,6 @@ export function ClapScreen(): ReactNode {
   }
 
   const face = getSlateFace(slateState, project);
-  const failedClap = slateState.failedClaps.find(clap => clap.projectId === project.id);
   const isLandscape = width > height;
   const hint = t(isBeepAudible ? 'slate.tapHint' : 'slate.beepInaudible');
   return (
@@ -90,7 +91,7 @@ export function ClapScreen(): ReactNode {
                 t,
               ).join(', ')}
               direction="down"
-              onPress={() => slate.triggerClap(project)}
+              {...tapHandlers}
               onSwipe={navigation.goBack}
               containerStyle={layout.fill}
               style={layout.fill}>
@@ -104,13 +105,7 @@ export function ClapScreen(): ReactNode {
               style={[styles.text, isLandscape ? styles.landscapeStatus : styles.portraitStatus]}>
               {face.heldEntry ? getLoggedMessage(face.heldEntry, t) : hint}
             </Text>
-            {failedClap && (
-              <Notice
-                tone="error"
-                message={t('slate.clapFailed', {timecode: failedClap.timestamp.tcText})}
-                action={{label: t('common.tryAgain'), onPress: slate.retryFailedClaps}}
-              />
-            )}
+            <FailedClapNotice />
             <FailureNotice action={action} />
           </View>
           <View style={[styles.edge, isLandscape ? styles.sideEdge : styles.row]}>

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {formatFrameRate} from '../../services/timecode';
 import {layout} from '../../stylesheets';
+import {FailedClapNotice} from '../clap/FailedClapNotice';
 import {AppText, Hint} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {ListRow} from '../generic/ListRow';
@@ -87,6 +88,7 @@ export function ClockScreen(): ReactNode {
           }
         />
         <OfflineWarning />
+        <FailedClapNotice />
         <UnsavedNotesNotice />
         {project ? (
           <View style={!isCompact && layout.stack}>
@@ -105,5 +107,5 @@ export function ClockScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  compactDisplay: {marginVertical: -10},
+  compactDisplay: {marginVertical: -12},
 });

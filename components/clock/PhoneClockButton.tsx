@@ -1,7 +1,6 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isJammed} from '../../services/clock';
 import {Button} from '../generic/Button';
 import {Confirmation} from '../generic/Confirmation';
 import {FailureNotice} from '../generic/FailureNotice';
@@ -9,10 +8,10 @@ import {useServices} from '../generic/services';
 import {useShowToast} from '../generic/Toast';
 import {useAction} from '../generic/useAction';
 
-/** Renews the anchor from phone time. It asks first when that ends a jam, which cannot be undone. */
+/** Renews the anchor from phone time. It asks first when that ends a jam or an offset, or moves LTC. */
 export function PhoneClockButton({onDone}: {onDone?(): void}): ReactNode {
   const {t} = useTranslation();
-  const {clock} = useServices();
+  const {clock, ltcOutput} = useServices();
   const showToast = useShowToast();
   const action = useAction();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -43,7 +42,10 @@ export function PhoneClockButton({onDone}: {onDone?(): void}): ReactNode {
         icon={Smartphone}
         label={t('clock.source.usePhoneClock')}
         onPress={() =>
-          isJammed(clock.store.getState().sync) ? setIsConfirming(true) : resetClock()
+          clock.store.getState().sync.source !== 'phone' ||
+          ltcOutput.store.getState().status !== 'stopped'
+            ? setIsConfirming(true)
+            : resetClock()
         }
       />
     </>

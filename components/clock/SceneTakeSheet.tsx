@@ -49,7 +49,7 @@ export function SceneTakeSheet({project, field, ...controls}: SceneTakeSheetProp
       }>
       <TextField
         {...(isScene ? SCENE_INPUT_PROPS : TAKE_INPUT_PROPS)}
-        autoFocus
+        shouldFocus
         isLabelHidden
         label={t(`common.${field}`)}
         hint={isScene ? t('clock.sceneHint') : undefined}

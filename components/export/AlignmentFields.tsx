@@ -1,6 +1,5 @@
-import {type ReactNode, type Ref, useMemo} from 'react';
+import {type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
 import {
   ALIGNMENT_MODES,
   formatEntryType,
@@ -20,12 +19,11 @@ const MAX_CLAP_OPTION_COUNT = 500;
 
 interface AlignmentFieldsProps {
   form: ExportForm;
-  flashInputRef: Ref<TextInput>;
   /** True after a submit that the flash position prevented. */
   hasFlashError: boolean;
 }
 
-function ClapFields({form, flashInputRef, hasFlashError}: AlignmentFieldsProps): ReactNode {
+function ClapFields({form, hasFlashError}: AlignmentFieldsProps): ReactNode {
   const {claps, clapEntryId, flashText, hasCameraKeptRolling, updateFields} = form;
   const {t} = useTranslation();
   const clapOptions = useMemo(() => {
@@ -61,7 +59,7 @@ function ClapFields({form, flashInputRef, hasFlashError}: AlignmentFieldsProps):
       {form.needsFlashPosition && (
         <>
           <TextField
-            ref={flashInputRef}
+            shouldFocus={hasFlashError}
             label={t('export.alignment.flash')}
             hint={t('export.alignment.flashHint')}
             error={hasFlashError ? flashError : undefined}

@@ -1,8 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
-import {type ReactNode, useRef, useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, type TextInput, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import type {Project} from '../../models';
 import {type ExportFormat, isProFormat} from '../../services/export';
 import {Button} from '../generic/Button';
@@ -31,7 +31,6 @@ export function ExportSheet({project, ...controls}: SheetControls & {project: Pr
   const {entries, status, readSnapshot} = useLogSnapshot(project.id, controls.isVisible);
   const form = useExportForm(project, entries);
   const {progress, notice, runExport} = useExportJob(controls.isVisible);
-  const flashInputRef = useRef<TextInput>(null);
   const [rejectedFlashText, setRejectedFlashText] = useState<string | null>(null);
   const {request, format, reelName, delimiter, updateFields, updatePreferences} = form;
 
@@ -50,7 +49,6 @@ export function ExportSheet({project, ...controls}: SheetControls & {project: Pr
       void runExport({...request, reelName, delimiter});
     } else {
       setRejectedFlashText(form.flashText);
-      flashInputRef.current?.focus();
     }
   }
 
@@ -72,6 +70,7 @@ export function ExportSheet({project, ...controls}: SheetControls & {project: Pr
     );
   }
 
+  const isReelNameTooLong = [...reelName.trim()].length > MAX_REEL_NAME_LENGTH;
   const footer = (
     <>
       {notice && <Notice {...notice} />}
@@ -80,7 +79,7 @@ export function ExportSheet({project, ...controls}: SheetControls & {project: Pr
         icon={Share}
         label={t('export.submit', {name: t(`export.formats.${format}.name`)})}
         isBusy={progress !== null}
-        isDisabled={form.alignmentMode === 'clap' && form.claps.length === 0}
+        isDisabled={isReelNameTooLong || (form.alignmentMode === 'clap' && form.claps.length === 0)}
         onPress={submitForm}
       />
     </>
@@ -97,7 +96,11 @@ export function ExportSheet({project, ...controls}: SheetControls & {project: Pr
             isLabelHidden
             autoCapitalize="characters"
             autoCorrect={false}
-            maxLength={MAX_REEL_NAME_LENGTH}
+            error={
+              isReelNameTooLong
+                ? t('common.inputErrors.tooLong', {limit: MAX_REEL_NAME_LENGTH})
+                : undefined
+            }
             value={reelName}
             onChangeText={value => updateFields({reelName: value})}
           />
@@ -116,7 +119,7 @@ export function ExportSheet({project, ...controls}: SheetControls & {project: Pr
       </View>
       <AlignmentFields
         form={form}
-        flashInputRef={flashInputRef}
+
         hasFlashError={!request && form.flashText === rejectedFlashText}
       />
       {request && <SummaryPanel request={request} />}

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import type {ReactNode, Ref} from 'react';
+import {type ReactNode, useContext, useEffect, useRef} from 'react';
 import {
   Platform,
   type StyleProp,
@@ -17,6 +17,7 @@ import {
 } from '../../stylesheets';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {IsPresentedContext} from './useSheet';
 
 /** The iOS number pads have no minus sign. */
 export const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -71,7 +72,11 @@ export function Field({
 }
 
 type TextFieldProps = FieldProps &
-  Omit<TextInputProps, 'style'> & {isMonospace?: boolean; ref?: Ref<TextInput>};
+  Omit<TextInputProps, 'style'> & {
+    isMonospace?: boolean;
+    /** Focuses the field when this becomes true. `autoFocus` neither selects the text nor opens Android's keyboard in a sheet. */
+    shouldFocus?: boolean;
+  };
 
 export function TextField({
   label,
@@ -81,12 +86,21 @@ export function TextField({
   isInverse,
   style,
   isMonospace,
+  shouldFocus,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const inputRef = useRef<TextInput>(null);
+  const isPresented = useContext(IsPresentedContext);
+  useEffect(() => {
+    if (shouldFocus && isPresented) {
+      inputRef.current?.focus();
+    }
+  }, [isPresented, shouldFocus]);
   const styles = useFieldStyles();
   return (
     <Field {...{label, isLabelHidden, hint, error, isInverse, style}}>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         placeholderTextColor={useColors().secondaryText}
         {...inputProps}

@@ -3,8 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {type ColorName, CORNER_RADIUS, createThemedStyles, layout} from '../../stylesheets';
 import {AppText, Hint} from './AppText';
 import {Icon, type IconSource} from './Icon';
-
-const TILE_SIZE = 52;
+import {useIsCompact} from './useLayoutSize';
 
 interface ListRowProps {
   /** A short figure or an icon. */
@@ -23,15 +22,17 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
+  const tileSize = isCompact ? 40 : 52;
   return (
-    <View style={styles.row}>
-      <View style={[layout.centered, styles.tile]}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
+      <View style={[layout.centered, styles.tile, {width: tileSize, height: tileSize}]}>
         {typeof tile === 'string' ? (
           <AppText
             variant="figure"
             color={tileColor}
             allowFontScaling={false}
-            style={{fontSize: Math.min(24, 66 / tile.length)}}>
+            style={{fontSize: Math.min(24, (1.25 * tileSize) / tile.length)}}>
             {tile}
           </AppText>
         ) : (
@@ -77,9 +78,8 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,
   },
+  compactRow: {paddingVertical: 5},
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surface,
   },

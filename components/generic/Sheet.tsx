@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {KeyboardAvoidingView, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,9 +11,10 @@ import {Heading} from './AppText';
 import {IconButton} from './Button';
 import {Confirmation} from './Confirmation';
 import {Page} from './Page';
-import type {SheetControls} from './useSheet';
+import {IsPresentedContext, type SheetControls} from './useSheet';
 
 const ANIMATION_MS = 180;
+const SHORT_WINDOW_HEIGHT = 500;
 
 interface SheetProps extends SheetControls {
   title: string;
@@ -38,6 +39,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isShown = useIsFocused() && isVisible;
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  // In landscape the keyboard leaves no room for a fixed header.
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const [isPresented, setIsPresented] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose(): void {
@@ -48,6 +52,14 @@ export function Sheet({
     }
   }
 
+  const header = (
+    <View style={[styles.header, isShort && styles.scrollingHeader]}>
+      <View style={layout.fill}>
+        <Heading>{title}</Heading>
+      </View>
+      <IconButton icon={X} color="secondaryText" label={t('common.close')} onPress={requestClose} />
+    </View>
+  );
   const discardConfirmation = (
     <Confirmation
       question={t('common.discard.question')}
@@ -61,6 +73,8 @@ export function Sheet({
     <Modal
       aria-label={title}
       isVisible={isShown}
+      onModalShow={() => setIsPresented(true)}
+      onModalHide={() => setIsPresented(false)}
       onBackdropPress={requestClose}
       onBackButtonPress={requestClose}
       animationInTiming={animationMs}
@@ -82,19 +96,10 @@ export function Sheet({
             !isShown && styles.closing,
             {paddingBottom: insets.bottom},
           ]}>
-          <View style={styles.header}>
-            <View style={layout.fill}>
-              <Heading>{title}</Heading>
-            </View>
-            <IconButton
-              icon={X}
-              color="secondaryText"
-              label={t('common.close')}
-              onPress={requestClose}
-            />
-          </View>
+          {!isShort && header}
           <Page footer={isDirty && isConfirmingDiscard ? discardConfirmation : footer}>
-            {children}
+            {isShort && header}
+            <IsPresentedContext value={isPresented}>{children}</IsPresentedContext>
           </Page>
         </View>
       </KeyboardAvoidingView>
@@ -113,6 +118,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.separator,
     backgroundColor: colors.background,
   },
+  scrollingHeader: {marginTop: -PAGE_PADDING, marginHorizontal: -PAGE_PADDING},
   closing: {pointerEvents: 'none'},
   header: {
     flexDirection: 'row',

@@ -61,13 +61,13 @@ const styles = StyleSheet.create({
   area: {
     position: 'absolute',
     paddingHorizontal: PAGE_PADDING,
-    paddingTop: 6,
+    paddingTop: 4,
     pointerEvents: 'none',
   },
   toast: {
     justifyContent: 'center',
     paddingHorizontal: 12,
-    paddingVertical: 10,
+    paddingVertical: 8,
     borderRadius: CORNER_RADIUS,
     pointerEvents: 'none',
   },

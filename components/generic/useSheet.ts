@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {createContext, useState} from 'react';
 
 export interface SheetControls {
   isVisible: boolean;
@@ -31,3 +31,6 @@ export function useSheet<Subject = void>(): SheetState<Subject> {
     },
   };
 }
+
+/** False inside a sheet until its opening animation has ended. */
+export const IsPresentedContext = createContext(true);

@@ -1,4 +1,4 @@
-import {type ReactNode, useState} from 'react';
+import {type ComponentProps, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Entry} from '../../models';
@@ -50,14 +50,12 @@ interface EntryFieldsProps {
 export function EntryFields({form, textLabel, children}: EntryFieldsProps): ReactNode {
   const {t} = useTranslation();
 
-  function bindField(field: keyof EntryInput): {
-    value: string;
-    error?: string;
-    onChangeText(value: string): void;
-  } {
+  function bindField(field: keyof EntryInput): Partial<ComponentProps<typeof TextField>> {
+    const error = form.action.getFieldError(field);
     return {
       value: form.input[field],
-      error: form.action.getFieldError(field),
+      error,
+      shouldFocus: error !== undefined,
       onChangeText: value => form.editField(field, value),
     };
   }

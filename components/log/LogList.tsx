@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
-import {memo, type ReactNode} from 'react';
+import {memo, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Entry} from '../../models';
@@ -11,9 +11,12 @@ import {AppText} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
 import {SwipeTarget} from '../generic/SwipeTarget';
 import {EntryRow} from './EntryRow';
+import type {FilterInput} from './LogFilters';
 
 interface LogListProps {
   rows: LogRow[];
+  /** The list scrolls to its newest row when this changes. */
+  filter: FilterInput;
   isGoodClap(entry: Entry): boolean;
   onOpen(entry: Entry): void;
   onDelete(entry: Entry): void;
@@ -45,14 +48,17 @@ function getRowType(row: LogRow): string {
   return typeof row;
 }
 
-export function LogList({rows, isGoodClap, onOpen, onDelete}: LogListProps): ReactNode {
+export function LogList({rows, filter, isGoodClap, onOpen, onDelete}: LogListProps): ReactNode {
   const styles = useStyles();
+  const listRef = useRef<FlashListRef<LogRow>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({offset: 0, animated: false}), [filter]);
   // Rows in a hidden tab can measure 0, and the list would then render every one of them.
   if (!useIsFocused()) {
     return null;
   }
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}

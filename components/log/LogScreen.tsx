@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Entry} from '../../models';
 import {createLogView, type LogState} from '../../services/log';
 import {layout, PAGE_PADDING} from '../../stylesheets';
+import {getSearchLabels} from '../../translation/searchLabels';
 import {EmptyState} from '../generic/EmptyState';
 import {FailureNotice} from '../generic/FailureNotice';
 import {InvalidRecordsNotice} from '../generic/InvalidRecordsNotice';
@@ -40,7 +41,7 @@ function ProjectLog({items}: Pick<LogState, 'items'>): ReactNode {
         query: filter.query,
         types: TYPE_FILTERS[filter.typeFilter],
         scene: filter.scene || null,
-        typeLabels: t('log.types', {returnObjects: true}),
+        labels: getSearchLabels(t),
       }),
     [filter, t, view],
   );
@@ -76,6 +77,7 @@ function ProjectLog({items}: Pick<LogState, 'items'>): ReactNode {
       {rows.length > 0 ? (
         <LogList
           rows={rows}
+          filter={filter}
           isGoodClap={view.isGoodClap}
           onOpen={entrySheet.openSheet}
           onDelete={entry => action.runTask(() => log.deleteEntry(entry))}

@@ -10,7 +10,7 @@ import {useAction} from '../generic/useAction';
 
 /** Saves when editing ends, not on each key, because every new value moves a running signal. */
 export function LatencyTrimField(): ReactNode {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const {settings} = useServices();
   const trimMs = useStore(settings.store, state => state.ltcLatencyTrimMs);
   const action = useAction();
@@ -44,7 +44,7 @@ export function LatencyTrimField(): ReactNode {
         keyboardType={SIGNED_KEYBOARD_TYPE}
         enterKeyHint="done"
         autoCorrect={false}
-        value={draft?.text ?? String(trimMs)}
+        value={draft?.text ?? trimMs.toLocaleString(i18n.language)}
         onChangeText={text => setDraft({text})}
         onBlur={saveDraft}
       />

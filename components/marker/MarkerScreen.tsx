@@ -2,6 +2,7 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {LoggedMarker, MarkerType} from '../../services/log';
+import {getSlatedTake} from '../../services/projects';
 import {layout} from '../../stylesheets';
 import {SceneTakeControls} from '../clock/SceneTakeControls';
 import {Hint} from '../generic/AppText';
@@ -31,14 +32,17 @@ export function MarkerScreen(): ReactNode {
   if (!project) {
     return null;
   }
-  const projectId = project.id;
+  const {id: projectId, currentTake} = project;
+  const slatedTake = getSlatedTake(project, project.currentScene);
 
-  function getButtonProps(type: MarkerType): ButtonProps {
+  function getButtonProps(type: MarkerType, take?: number): ButtonProps {
     return {
       icon: ENTRY_ICONS[type],
       label: t(`log.types.${type}`),
       onPress: () =>
-        requirePro(() => action.runTask(() => log.logMarker(projectId, type).then(setMarker))),
+        requirePro(() =>
+          action.runTask(() => log.logMarker(projectId, type, take).then(setMarker)),
+        ),
     };
   }
 
@@ -77,6 +81,16 @@ export function MarkerScreen(): ReactNode {
     <Page title={t('clock.actions.marker')} footer={footer}>
       <RunningTimecode />
       <SceneTakeControls project={project} />
+      {slatedTake > 0 && currentTake === slatedTake + 1 && (
+        <Notice
+          tone="warning"
+          message={t('log.unslatedTake', {number: currentTake})}
+          action={{
+            ...getButtonProps('goodTake', slatedTake),
+            label: t('log.markTake', {number: slatedTake}),
+          }}
+        />
+      )}
       <View style={layout.columns}>
         <Tile>
           <Counter label={t('common.chapter')} value={String(project.chapter)} />

@@ -73,7 +73,7 @@ export function ProjectSheet({
           />
         }>
         <TextField
-          autoFocus
+          shouldFocus
           selectTextOnFocus
           label={t('projects.name')}
           value={name}
@@ -102,7 +102,7 @@ export function ProjectSheet({
         }>
         <AppText>{t('projects.deleteWarning', {name: project.name})}</AppText>
         <TextField
-          autoFocus
+          shouldFocus
           autoCorrect={false}
           label={t('projects.deleteConfirmation')}
           value={typedConfirmation}

@@ -74,7 +74,7 @@ function TimecodeEntry({onJammed}: {onJammed(result: JamResult): void}): ReactNo
               })
             : undefined
         }
-        placeholder="HHMMSSFF"
+        placeholder="HH:MM:SS:FF"
         inputMode="decimal"
         value={text}
         onChangeText={changeText}

@@ -43,6 +43,9 @@ export const Viewfinder = memo(function ViewfinderView({
 const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
     minHeight: 120,
     maxHeight: 400,
     overflow: 'hidden',

@@ -34,13 +34,11 @@ export function findLayoutProblems() {
   const range = document.createRange();
   while (walker.nextNode()) {
     const node = walker.currentNode;
-    for (const word of isShown(node.parentElement)
-      ? node.textContent.matchAll(/[^\s\u00ad/-]+/g)
-      : []) {
+    for (const word of isShown(node.parentElement) ? node.textContent.matchAll(/[^\s/-]+/g) : []) {
       range.setStart(node, word.index);
       range.setEnd(node, word.index + word[0].length);
       const lines = [...range.getClientRects()].filter(line => line.width > 0);
-      if (lines.length > 1 && node.textContent[word.index - 1] !== '\u00ad') {
+      if (lines.some(line => line.top !== lines[0].top)) {
         problems.push(`broken word: ${word[0]}`);
       } else if (lines.length > 0 && findClippingAncestor(node.parentElement, lines.at(-1))) {
         problems.push(`clipped word: ${word[0]}`);

@@ -67,7 +67,10 @@ export async function tourScreens(app: AppDriver, locale, visitScreen) {
   await tapButton('log.export');
   await page.getByRole('radio', {name: 'DaVinci Resolve'}).click();
   await showScreen('export');
-  await page.getByRole('radio', {name: t('export.alignment.clap')}).click();
+  await app
+    .getSheet()
+    .getByRole('radio', {name: t('export.alignment.clap')})
+    .click();
   await showScreen('export-clap');
   await closeSheet();
 

@@ -1,7 +1,7 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {type Entry, entrySchema, type Project} from '../../models';
+import {type Entry, entrySchema, type Project, projectSchema} from '../../models';
 import {findProject, type ProjectDependencies, selectProjects} from '../projects';
-import {getAudioPath, getEntryKey} from '../storage';
+import {getAudioPath, getEntryKey, getProjectKey} from '../storage';
 import type {LogCache} from './logCache';
 import {summarizeLog} from './logSummary';
 
@@ -47,8 +47,6 @@ export function createEntryDeletion(
   }
 
   async function recordDeletion(entry: Entry, projectChanges?: Partial<Project>): Promise<void> {
-    // Loading outside the exclusive section keeps a long log from delaying a clap.
-    await cache.loadLog();
     await runExclusive(async () => {
       const project = clearDeletionRecord(repository.getProject(entry.projectId), entry.id);
       const remainingEntries = (await cache.readEntries(project.id)).filter(
@@ -90,7 +88,12 @@ export function createEntryDeletion(
       (a, b) => a.sequenceNumber - b.sequenceNumber,
     );
     const project = clearDeletionRecord(repository.getProject(entry.projectId), entry.id);
-    await repository.commitChanges({project: {...project, ...summarizeLog(entries)}});
+    // A deletion that a full disk kept from being stored needs no write to be undone.
+    const storedProject = await records.readRecord(getProjectKey(project.id), projectSchema);
+    const writeChanges = storedProject?.deletedEntryIds.includes(entry.id)
+      ? repository.commitChanges
+      : repository.forceChanges;
+    await writeChanges({project: {...project, ...summarizeLog(entries)}});
     cache.putEntry(entry);
   }
 
@@ -101,6 +104,8 @@ export function createEntryDeletion(
   return {
     undoStore,
     async deleteEntry(entry) {
+      // Loading outside the exclusive section keeps a long log from delaying a clap.
+      await cache.loadLog();
       await recordDeletion(entry);
       startUndoPeriod(entry);
     },

@@ -32,6 +32,15 @@ export interface LogDependencies extends ProjectDependencies {
   clock: ClockService;
 }
 
+export function getShootPosition({
+  currentScene,
+  currentTake,
+  chapter,
+  part,
+}: Project): Partial<Entry> {
+  return {scene: currentScene, take: currentTake, chapter, part};
+}
+
 export function createEntryWriter(
   {repository, records, clocks, clock}: LogDependencies,
   cache: LogCache,
@@ -67,10 +76,7 @@ export function createEntryWriter(
         const draft = createDraft(current, id);
         const project = {...current, ...draft.projectChanges, sequenceCounter: sequenceNumber};
         const entry = entrySchema.parse({
-          scene: project.currentScene,
-          take: project.currentTake,
-          chapter: project.chapter,
-          part: project.part,
+          ...getShootPosition(project),
           transcriptStatus: 'none',
           ...draft.fields,
           id,

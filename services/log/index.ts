@@ -1,3 +1,4 @@
+export {getShootPosition} from './entryWriter';
 export * from './goodTakes';
 export type {LogState} from './logCache';
 export * from './logImport';

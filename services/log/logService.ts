@@ -34,9 +34,10 @@ export interface LoggedMarker {
 
 export interface LogService
   extends EntryWriter, EntryDeletion, Pick<LogCache, 'store' | 'loadLog' | 'readEntries'> {
-  logClap(projectId: string, timestamp: Timestamp, options?: ClapOptions): Promise<Entry>;
+  logClap(projectId: string, timestamp: Timestamp, fields?: Partial<Entry>): Promise<Entry>;
   logNote(projectId: string, timestamp: Timestamp, input: EntryInput): Promise<Entry>;
-  logMarker(projectId: string, type: MarkerType): Promise<LoggedMarker>;
+  /** `take` defaults to the current take. */
+  logMarker(projectId: string, type: MarkerType, take?: number): Promise<LoggedMarker>;
   /** Removes the project's latest marker and restores the counters that it changed. */
   undoMarker(marker: LoggedMarker): Promise<void>;
   /** Changes only the fields that `input` holds, so a transcript that arrives meanwhile is kept. */
@@ -74,21 +75,24 @@ export async function createLogService(dependencies: LogDependencies): Promise<L
     store: cache.store,
     loadLog: cache.loadLog,
     readEntries: cache.readEntries,
-    logClap: (projectId, timestamp, options) =>
+    logClap: (projectId, timestamp, fields) =>
       writer.appendEntry(projectId, ({clapCounter}) => ({
-        fields: {type: 'clap', ...timestamp, ...options, clapNumber: clapCounter + 1},
+        fields: {type: 'clap', ...timestamp, ...fields, clapNumber: clapCounter + 1},
         projectChanges: {clapCounter: clapCounter + 1},
       })),
     logNote: (projectId, timestamp, input) =>
       writer.appendEntry(projectId, () => ({
         fields: {type: 'note', ...timestamp, ...parseEntryInput('note', input)},
       })),
-    async logMarker(projectId, type) {
+    async logMarker(projectId, type, take) {
       let previous = repository.getProject(projectId);
       const timestamp = clock.createTimestamp(getFrameRate(previous));
       const entry = await writer.appendEntry(projectId, project => {
         previous = project;
-        return {fields: {type, ...timestamp}, projectChanges: advanceCounters(project, type)};
+        return {
+          fields: {type, ...timestamp, take: take ?? project.currentTake},
+          projectChanges: advanceCounters(project, type),
+        };
       });
       return {entry, previousCounters: {chapter: previous.chapter, part: previous.part}};
     },

@@ -38,7 +38,7 @@ export interface ProjectRepository {
   getProject(projectId: string): Project;
   /** Writes one transaction, then updates the store. */
   commitChanges(commit: Commit): Promise<void>;
-  /** Updates the store even when the write fails, so that a deletion proceeds on a full disk. */
+  /** Updates the store even when the write fails, for what must work on a full disk. */
   forceChanges(commit: Commit): Promise<void>;
 }
 

@@ -56,6 +56,11 @@ export interface ProjectDependencies {
   clocks: Clocks;
 }
 
+/** Returns the highest slated take of `scene`, or 0. */
+export function getSlatedTake({slatedTakes}: Project, scene: string): number {
+  return new Map(slatedTakes).get(scene) ?? 0;
+}
+
 function clampTake(take: number): number {
   return Math.min(MAX_TAKE, Math.max(1, take));
 }
@@ -80,7 +85,7 @@ export function createProjectService({
 
   /** An implicit selection is stored explicitly when another project opens, so that it does not move. */
   function getCurrentProjectId(): string | null {
-    return selectCurrentProject(store.getState())?.id ?? null;
+    return selectCurrentProject(store.getState())?.id ?? store.getState().index.currentProjectId;
   }
 
   function insertProject(project: Project, currentProjectId: string | null): Promise<void> {
@@ -162,7 +167,7 @@ export function createProjectService({
       }
     },
     selectProject: projectId =>
-      runExclusive(() => commitChanges({index: {currentProjectId: getProject(projectId).id}})),
+      runExclusive(() => forceChanges({index: {currentProjectId: getProject(projectId).id}})),
     renameProject: (projectId, name) =>
       updateProject(projectId, () => ({name: parseProjectName(name)})),
     setArchived: (projectId, archived) => updateProject(projectId, () => ({archived})),
@@ -173,10 +178,10 @@ export function createProjectService({
       await purgeProject(projectId);
     },
     setScene: (projectId, input) =>
-      updateProject(projectId, ({currentScene, slatedTakes}) => {
+      updateProject(projectId, project => {
         const scene = parseScene(input);
-        const currentTake = clampTake((new Map(slatedTakes).get(scene) ?? 0) + 1);
-        return scene === currentScene ? {} : {currentScene: scene, currentTake};
+        const currentTake = clampTake(getSlatedTake(project, scene) + 1);
+        return scene === project.currentScene ? {} : {currentScene: scene, currentTake};
       }),
     setTake: (projectId, take) => updateProject(projectId, () => ({currentTake: parseTake(take)})),
     stepTake: (projectId, step) =>

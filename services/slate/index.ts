@@ -3,7 +3,7 @@ import type {Entry, Project, Timestamp} from '../../models';
 import type {Clocks} from '../../platform/clocks';
 import type {AudioSessionManager} from '../audio';
 import type {ClockService} from '../clock';
-import type {ClapOptions, LogService} from '../log';
+import {type ClapOptions, getShootPosition, type LogService} from '../log';
 import {convertFramesToMs, getFrameRate} from '../timecode';
 
 const FLASH_FRAME_COUNT = 2;
@@ -13,7 +13,8 @@ const MIN_CLAP_INTERVAL_MS = 1000 / 3 - 0.1;
 const DEFAULT_OPTIONS: ClapOptions = {isTailSlate: false, isMos: false};
 
 interface Clap {
-  projectId: string;
+  /** As it was at the tap. */
+  project: Project;
   timestamp: Timestamp;
   options: ClapOptions;
   /** The flash covers [flashStartMs, flashEndMs) of monotonic time. */
@@ -37,7 +38,7 @@ export interface SlateService {
   setOptions(changes: Partial<ClapOptions>): void;
   /** Schedules the flash and the beep on the next reachable frame, and logs that frame. It never rejects. */
   triggerClap(project: Project): Promise<void>;
-  /** Logs the failed claps with their original timecode. */
+  /** Logs the failed claps with the timecode, scene and take at which they were filmed. */
   retryFailedClaps(): Promise<void>;
 }
 
@@ -100,7 +101,7 @@ export function createSlateService({clocks, clock, log, audio}: SlateDependencie
     const flashMs = convertFramesToMs(FLASH_FRAME_COUNT, frameRate);
     previousFlashStartMs = flashStartMs;
     const clap = {
-      projectId: project.id,
+      project,
       timestamp: clock.createTimestamp(frameRate, flashStartMs),
       options,
       flashStartMs,
@@ -116,9 +117,9 @@ export function createSlateService({clocks, clock, log, audio}: SlateDependencie
   }
 
   /** Resolves to null when the write failed. */
-  async function writeClap(clap: Clap): Promise<Entry | null> {
+  async function writeClap(clap: Clap, fields?: Partial<Entry>): Promise<Entry | null> {
     try {
-      return await log.logClap(clap.projectId, clap.timestamp, clap.options);
+      return await log.logClap(clap.project.id, clap.timestamp, {...clap.options, ...fields});
     } catch {
       store.setState(({failedClaps}) => ({failedClaps: [...failedClaps, clap]}));
       return null;
@@ -141,7 +142,7 @@ export function createSlateService({clocks, clock, log, audio}: SlateDependencie
     async retryFailedClaps() {
       const {failedClaps} = store.getState();
       store.setState({failedClaps: []});
-      await Promise.all(failedClaps.map(writeClap));
+      await Promise.all(failedClaps.map(clap => writeClap(clap, getShootPosition(clap.project))));
     },
   };
 }
