@@ -1,10 +1,11 @@
 import Cable from 'lucide-react-native/icons/cable';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Flag from 'lucide-react-native/icons/flag';
 import Mic from 'lucide-react-native/icons/mic';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useStore} from 'zustand';
 import type {Timestamp} from '../../models';
 import {layout} from '../../stylesheets';
@@ -16,7 +17,7 @@ import {useSheet} from '../generic/useSheet';
 import {NoteSheet} from '../note/NoteSheet';
 import {useProGate} from '../paywall/useProGate';
 
-/** Note, Voice, Marker and LTC out. */
+/** Note, Voice, Marker, LTC out and Clap. */
 export function ClockActions(): ReactNode {
   const {t} = useTranslation();
   const {clock, ltcOutput} = useServices();
@@ -25,10 +26,11 @@ export function ClockActions(): ReactNode {
   const frameRate = useFrameRate();
   const {isPro, requirePro} = useProGate();
   const isLtcActive = useStore(ltcOutput.store, state => state.status !== 'stopped');
+  const isCompact = useIsCompact();
   const noteSheet = useSheet<Timestamp>();
   const sharedProps = {
     variant: 'secondary',
-    size: useIsCompact() ? 'regular' : 'large',
+    size: isCompact ? 'regular' : 'large',
     isDisabled: !project,
     style: layout.fill,
   } as const;
@@ -45,7 +47,7 @@ export function ClockActions(): ReactNode {
   }
 
   return (
-    <View style={[layout.stack, styles.actions]}>
+    <View style={layout.stack}>
       <View style={layout.columns}>
         <Button
           {...sharedProps}
@@ -59,6 +61,13 @@ export function ClockActions(): ReactNode {
         <Button {...getProProps('Marker')} icon={Flag} label={t('clock.actions.marker')} />
         <Button {...getProProps('Ltc')} icon={Cable} label={t('clock.actions.ltc')} />
       </View>
+      <Button
+        size={isCompact ? 'large' : 'huge'}
+        icon={Clapperboard}
+        label={t('clock.actions.clap')}
+        isDisabled={!project}
+        onPress={() => navigation.navigate('Clap')}
+      />
       {project && noteSheet.subject && (
         <NoteSheet
           key={noteSheet.key}
@@ -70,5 +79,3 @@ export function ClockActions(): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({actions: {marginTop: 'auto'}});

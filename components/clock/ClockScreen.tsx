@@ -1,10 +1,9 @@
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {formatFrameRate} from '../../services/timecode';
-import {layout} from '../../stylesheets';
+import {layout, PAGE_PADDING} from '../../stylesheets';
 import {FailedClapNotice} from '../clap/FailedClapNotice';
 import {AppText, Hint} from '../generic/AppText';
 import {Button} from '../generic/Button';
@@ -15,7 +14,7 @@ import {Pill, PillButton} from '../generic/Pill';
 import {RunningTimecode} from '../generic/RunningTimecode';
 import {useCurrentProject, useFrameRate, useServices} from '../generic/services';
 import {Touchable} from '../generic/Touchable';
-import {useIsCompact} from '../generic/useLayoutSize';
+import {useIsCompact, useIsShort} from '../generic/useLayoutSize';
 import {useSheet} from '../generic/useSheet';
 import {EntryRow} from '../log/EntryRow';
 import {LtcIndicator} from '../ltc/LtcIndicator';
@@ -53,23 +52,15 @@ export function ClockScreen(): ReactNode {
   const project = useCurrentProject();
   const frameRate = useFrameRate();
   const isCompact = useIsCompact();
+  const isShort = useIsShort();
   const sourceLabel = useStore(clock.store, ({sync}) => getSourceLabel(sync, frameRate, t));
   const {requirePro} = useProGate();
   const sourceSheet = useSheet();
   const createSheet = useSheet();
 
   return (
-    <>
-      <Page
-        footer={
-          <Button
-            size={isCompact ? 'large' : 'huge'}
-            icon={Clapperboard}
-            label={t('clock.actions.clap')}
-            isDisabled={!project}
-            onPress={() => navigation.navigate('Clap')}
-          />
-        }>
+    <View style={[layout.fill, isShort && styles.columns]}>
+      <Page>
         <View style={isCompact && styles.compactDisplay}>
           <AppText variant="title" numberOfLines={2} style={layout.centeredText}>
             {project?.name ?? t('clock.noProject')}
@@ -98,14 +89,19 @@ export function ClockScreen(): ReactNode {
         ) : (
           <Button label={t('projects.create')} onPress={createSheet.openSheet} />
         )}
-        <ClockActions />
       </Page>
+      <View style={[layout.contentWidth, styles.actions, isShort && styles.sideActions]}>
+        <ClockActions />
+      </View>
       <SourceSheet key={sourceSheet.key} {...sourceSheet.controls} />
       <CreateProjectSheet key={createSheet.key} {...createSheet.controls} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  columns: {flexDirection: 'row'},
+  actions: {paddingHorizontal: PAGE_PADDING, paddingBottom: 14},
+  sideActions: {width: '44%', alignSelf: 'flex-end', paddingLeft: 0},
   compactDisplay: {marginVertical: -12},
 });

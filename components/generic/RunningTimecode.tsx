@@ -13,7 +13,7 @@ import {formatTimecode} from '../../services/timecode';
 import {TIMECODE_CHARACTER_WIDTH, TIMECODE_FONT_FAMILY, useColors} from '../../stylesheets';
 import {useFrameRate, useServices} from './services';
 import {useDisplayFrame} from './useDisplayFrame';
-import {useLayoutSize} from './useLayoutSize';
+import {useIsShort, useLayoutSize} from './useLayoutSize';
 
 const CHARACTER_COUNT = 'HH:MM:SS:FF'.length;
 const FRAME_FIELD_INDEX = 'HH:MM:SS:'.length;
@@ -82,7 +82,7 @@ interface RunningTimecodeProps {
 
 /** The time reference at the current frame rate, as large as the available width allows. */
 export const RunningTimecode = memo(function RunningTimecodeView({
-  maxFontSize = 80,
+  maxFontSize,
   color,
   heldText,
 }: RunningTimecodeProps): ReactNode {
@@ -90,6 +90,7 @@ export const RunningTimecode = memo(function RunningTimecodeView({
   const colors = useColors();
   const {clock} = useServices();
   const frameRate = useFrameRate();
+  const defaultMaxFontSize = useIsShort() ? 48 : 80;
   const {width, onLayout} = useLayoutSize();
   const text = useSharedValue(() => clock.createTimestamp(frameRate).tcText);
   useDisplayFrame(
@@ -107,7 +108,12 @@ export const RunningTimecode = memo(function RunningTimecodeView({
   );
   const fontSize = Math.max(
     1,
-    Math.floor(Math.min(maxFontSize, width / (CHARACTER_COUNT * TIMECODE_CHARACTER_WIDTH))),
+    Math.floor(
+      Math.min(
+        maxFontSize ?? defaultMaxFontSize,
+        width / (CHARACTER_COUNT * TIMECODE_CHARACTER_WIDTH),
+      ),
+    ),
   );
   return (
     <View

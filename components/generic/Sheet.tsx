@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, useWindowDimensions, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,10 +11,10 @@ import {Heading} from './AppText';
 import {IconButton} from './Button';
 import {Confirmation} from './Confirmation';
 import {Page} from './Page';
+import {useIsShort} from './useLayoutSize';
 import {IsPresentedContext, type SheetControls} from './useSheet';
 
 const ANIMATION_MS = 180;
-const SHORT_WINDOW_HEIGHT = 500;
 
 interface SheetProps extends SheetControls {
   title: string;
@@ -40,7 +40,7 @@ export function Sheet({
   const isShown = useIsFocused() && isVisible;
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
   // In landscape the keyboard leaves no room for a fixed header.
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShort();
   const [isPresented, setIsPresented] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 

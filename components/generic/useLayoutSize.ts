@@ -22,3 +22,11 @@ const COMPACT_HEIGHT = 700;
 export function useIsCompact(): boolean {
   return useWindowDimensions().height < COMPACT_HEIGHT;
 }
+
+const SHORT_HEIGHT = 500;
+
+/** True on a phone in landscape. */
+export function useIsShort(): boolean {
+  const {width, height} = useWindowDimensions();
+  return height < SHORT_HEIGHT && width > SHORT_HEIGHT;
+}
