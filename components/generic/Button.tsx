@@ -69,7 +69,7 @@ export function Button({
       <AppText
         variant="label"
         color={palette.text}
-        maxFontSizeMultiplier={isHuge ? 1.2 : 2}
+        maxFontSizeMultiplier={isHuge ? 1.2 : 1.5}
         style={[layout.shrink, layout.centeredText, isHuge ? styles.hugeLabel : styles.label]}>
         {label}
       </AppText>

@@ -42,7 +42,12 @@ export function ListRow({
       <View style={styles.text}>{children}</View>
       <View style={styles.figures}>
         {figures.map(figure => (
-          <AppText key={figure} variant="caption" color="secondaryText" numberOfLines={1}>
+          <AppText
+            key={figure}
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={1}>
             {figure}
           </AppText>
         ))}

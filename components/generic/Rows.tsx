@@ -2,11 +2,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, Switch, View} from 'react-native';
+import {StyleSheet, Switch, useWindowDimensions, View} from 'react-native';
 import {CORNER_RADIUS, createThemedStyles, GAP, layout, useColors} from '../../stylesheets';
 import {AppText, Hint} from './AppText';
 import {IconButton} from './Button';
 import {Touchable} from './Touchable';
+
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 /** A titled group of rows under a separator. */
 export function Section({title, children}: {title: string; children: ReactNode}): ReactNode {
@@ -24,12 +26,14 @@ export function Section({title, children}: {title: string; children: ReactNode})
 export function ValueRow({label, children}: {label: string; children: ReactNode}): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
+  // With large text, a timecode no longer fits beside its label.
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   return (
-    <View style={styles.valueRow}>
-      <AppText color="accent" style={styles.valueLabel}>
+    <View style={isInline && styles.valueRow}>
+      <AppText color="accent" style={isInline && styles.valueLabel}>
         {t('common.rowLabel', {label})}
       </AppText>
-      <View style={styles.value}>
+      <View style={isInline && styles.value}>
         {typeof children === 'string' ? <AppText>{children}</AppText> : children}
       </View>
     </View>

@@ -47,7 +47,11 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
         <View style={[layout.contentWidth, styles.area, {top: insets.top + HEADER_HEIGHT}]}>
           <View role="status" style={[layout.row, styles.toast, {backgroundColor: colors[tone]}]}>
             <Icon source={TONE_ICONS[tone]} color="onAccent" size={20} />
-            <AppText variant="detailLabel" color="onAccent" style={layout.shrink}>
+            <AppText
+              variant="detailLabel"
+              color="onAccent"
+              maxFontSizeMultiplier={1.4}
+              style={layout.shrink}>
               {toast.message}
             </AppText>
           </View>

@@ -17,7 +17,12 @@ export function ExportButton(): ReactNode {
     project && (
       <>
         <Touchable onPress={() => sheet.openSheet()} style={[layout.centered, styles.button]}>
-          <AppText variant="label" color="onNavigationBar" adjustsFontSizeToFit numberOfLines={1}>
+          <AppText
+            variant="label"
+            color="onNavigationBar"
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}>
             {t('log.export')}
           </AppText>
         </Touchable>
