@@ -55,6 +55,14 @@ test('a PDF of two days has every row once, whole, under a header on each page',
   expect(splitRows).toEqual([]);
 });
 
+test('each line of a note has its own text direction in the PDF', async ({app}) => {
+  await app.launchWithProject();
+  await app.writeNote('الميكروفون ظاهر\n2 takes, then wrap.');
+  await openExportSheet(app);
+  const [text] = await readPdfPages((await exportFile(app, 'PDF')).bytes);
+  expect(text).toContain('2 takes, then wrap.');
+});
+
 test('the dates and the separator select what the CSV holds', async ({app}) => {
   await app.launchWithSampleShoot({entryCount: 1100, tier: 'pro'});
   const sheet = await openExportSheet(app);

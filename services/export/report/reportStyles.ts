@@ -37,7 +37,7 @@ th .row { color: #626466; font-size: 8pt; border-bottom: 1pt solid #000; }
 .row > :nth-child(3) { width: 13%; }
 .row > :nth-child(4) { width: 10%; }
 .row > :nth-child(5) { width: 43%; padding-right: 0; }
-.row p { white-space: pre-wrap; }
+.row p { white-space: pre-wrap; unicode-bidi: plaintext; }
 code { font: 700 8.5pt/12.6pt Menlo, 'DejaVu Sans Mono', monospace; white-space: nowrap; }
 .dot { display: inline-block; margin-right: 4pt; border: 3pt solid; border-radius: 3pt; }
 .badge { display: inline-block; padding: 0 3pt; border: 0.75pt solid; border-radius: 3pt; font-size: 7pt; }
