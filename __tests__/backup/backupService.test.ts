@@ -129,6 +129,12 @@ describe('restoreBackup', () => {
       }),
       'backslash separators': toWindowsPaths,
       'a ./ prefix': members => renameMembers(members, path => `./${path}`),
+      'spaces around a text and a scene': members => {
+        const entries = JSON.parse(strFromU8(members[ENTRY_FILE]), (key, value) =>
+          key === 'text' || key === 'scene' ? ` ${value} ` : value,
+        );
+        members[ENTRY_FILE] = strToU8(JSON.stringify(entries));
+      },
       'a BOM, CRLF and indentation': members => {
         for (const path of [MANIFEST, ENTRY_FILE]) {
           const json = JSON.stringify(JSON.parse(strFromU8(members[path])), null, '\t');

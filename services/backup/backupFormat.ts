@@ -31,11 +31,13 @@ export const manifestSchema = z.object({
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
-export const backupEntrySchema = entrySchema.omit({
-  id: true,
-  projectId: true,
-  sequenceNumber: true,
-});
+export const backupEntrySchema = entrySchema
+  .omit({
+    id: true,
+    projectId: true,
+    sequenceNumber: true,
+  })
+  .extend({scene: z.string().trim().optional(), text: z.string().trim().optional()});
 export type BackupEntry = z.infer<typeof backupEntrySchema>;
 
 export function getEntryFilePath(fileIndex: number): string {
