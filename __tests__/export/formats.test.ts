@@ -49,6 +49,37 @@ test.each([
   expect(fileName).toBe(`Day_1_A001_2027-01-07_29.97DF${suffix}`);
 });
 
+test.each(['A001', '𠮷'.repeat(80)])(
+  'the file name of an 80-character project keeps reelName %s, within 255 bytes',
+  async reelName => {
+    const options = {project: createProject('25', '𠀀'.repeat(80)), reelName};
+    const [{fileName}] = await exportAndRead('premiereXml', entries, options);
+
+    expect(fileName).toContain(`𠀀_${reelName.slice(0, 4)}`);
+    expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
+  },
+);
+
+test.each(['premiereXml', 'fcpxml'])('%s names two timelines of one day apart', async format => {
+  const log = createEntries([['14:00:00:00'], ['01:00:00:00', {localTime: '14:03:00'}]]);
+  const files = await exportAndRead(format, log);
+
+  expect(files.map(({content}) => content.match(/Day 1 - [^<"]+/)[0])).toEqual([
+    'Day 1 - 2027-01-07 - 1of2',
+    'Day 1 - 2027-01-07 - 2of2',
+  ]);
+});
+
+test('fcpxml replaces a slash in the event and project names, but not in a marker', async () => {
+  const log = createEntries([['10:00:00:00', {text: 'in/out'}]]);
+  const options = {project: createProject('25', 'INT/EXT'), reelName: 'A\\B'};
+  const [{content, markers}] = await exportAndRead('fcpxml', log, options);
+
+  expect(content).toContain('<event name="INT-EXT">');
+  expect(content).toContain('<project name="INT-EXT - A-B">');
+  expect(markers[0].name).toBe('Note: in/out');
+});
+
 test.each(TEXT_FORMATS)('%s rejects zero entries and an empty date range', async format => {
   const dateRange = {firstDate: '2027-01-08', lastDate: '2027-01-09'};
   await expect(buildExportFiles({format, project, entries: []})).rejects.toThrow(
@@ -182,6 +213,18 @@ describe('YouTube chapters', () => {
     const options = {frameRate: '23.976', alignment};
     const [{content}] = await exportAndRead(format, createEntries(rows, '23.976'), options);
     expect(content).toBe('00:00 Chapter 1\n02:30 The ‹new› harbour\n1:00:03 Chapter 3\n');
+  });
+
+  test.each([
+    ['10:04:00:00', 180_000],
+    ['09:58:00:00', -180_000],
+  ])('an offset edit that moves timecode to %s moves no chapter', async (timecode, offsetMs) => {
+    const log = createEntries([
+      ['10:00:00:00', {offsetMs: 0}],
+      [timecode, {type: 'nextChapter', localTime: '10:01:00', offsetMs}],
+    ]);
+    const [{content}] = await exportAndRead(format, log);
+    expect(content).toBe('00:00 Chapter 1\n01:00 Chapter 2\n');
   });
 
   test('a log that opens with Next Chapter has one line at 00:00', async () => {

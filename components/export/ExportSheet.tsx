@@ -119,7 +119,6 @@ export function ExportSheet({project, ...controls}: SheetControls & {project: Pr
       </View>
       <AlignmentFields
         form={form}
-
         hasFlashError={!request && form.flashText === rejectedFlashText}
       />
       {request && <SummaryPanel request={request} />}

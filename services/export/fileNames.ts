@@ -13,7 +13,7 @@ export function getBoundaryDates(events: TimelineEvent[]): string[] {
 export function createBaseName(plan: ExportPlan, dates = getBoundaryDates(plan.events)): string {
   return joinParts(
     [
-      createFileStem(`${plan.project.name} ${plan.reelName}`),
+      createFileStem(plan.project.name, plan.reelName),
       ...dates,
       formatFrameRate(plan.frameRate).replace(' ', ''),
       plan.alignedClap && `clap${plan.alignedClap.entry.clapNumber ?? ''}`,
@@ -25,4 +25,9 @@ export function createBaseName(plan: ExportPlan, dates = getBoundaryDates(plan.e
 /** Returns `index + 1`, padded so that `count` file names sort in order. */
 export function formatOrdinal(index: number, count: number): string {
   return String(index + 1).padStart(String(count).length, '0');
+}
+
+/** Returns `2of3`, or an empty string when `count` is 1. */
+export function formatPartLabel(index: number, count: number): string {
+  return count > 1 ? `${formatOrdinal(index, count)}of${count}` : '';
 }

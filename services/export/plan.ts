@@ -5,7 +5,13 @@ import {getFrameRate} from '../timecode';
 import {toSingleLine} from './singleLine';
 import {DEFAULT_EXPORT_LABELS, type ExportLabels} from './labels';
 import type {ClapAlignment, CsvDelimiter, DateRange, ExportRequest} from './request';
-import {alignByClap, alignByTimecode, type Timeline, type TimelineEvent} from './timeline';
+import {
+  alignByClap,
+  alignByTimecode,
+  positionByElapsedTime,
+  type Timeline,
+  type TimelineEvent,
+} from './timeline';
 
 /** A request with its defaults applied and its entries positioned: the input of every writer. */
 export interface ExportPlan {
@@ -72,6 +78,11 @@ export async function createExportPlan(request: ExportRequest): Promise<ExportPl
   if (!alignment) {
     const isTable = format === 'csv' || format === 'pdf';
     const timelines = isTable ? [] : await alignByTimecode(events, frameRate);
+    if (format === 'youtubeChapters') {
+      for (const timeline of timelines) {
+        await positionByElapsedTime(timeline.events, frameRate);
+      }
+    }
     return {...settings, timelines, events, omittedCount: 0};
   }
 

@@ -3,7 +3,7 @@ import type {FileSystem} from '../../platform/fileSystem';
 import {scaleProgress} from '../sharing';
 import {formatTimecode} from '../timecode';
 import {joinParts} from './entryText';
-import {createBaseName, formatOrdinal} from './fileNames';
+import {createBaseName, formatPartLabel} from './fileNames';
 import {createExportPlan, type ExportPlan} from './plan';
 import type {ExportRequest, TextExportFormat} from './request';
 import {TEXT_WRITERS} from './writers';
@@ -30,7 +30,7 @@ export async function renderTextFiles(
     // The editor receives only the file, so its name also gives the timeline's start hour.
     const nameParts = [
       createBaseName(plan, date ? [date] : undefined),
-      fileCount > 1 && `${formatOrdinal(index, fileCount)}of${fileCount}`,
+      formatPartLabel(index, fileCount),
       startPosition !== undefined &&
         !plan.alignedClap &&
         `start${formatTimecode(startPosition, plan.frameRate).slice(0, 2)}h`,

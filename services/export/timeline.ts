@@ -98,6 +98,23 @@ export async function alignByTimecode(
   return timelines;
 }
 
+/** Sets the `position` of each event after the first as on a continuous recording. */
+export async function positionByElapsedTime(
+  events: TimelineEvent[],
+  frameRate: FrameRate,
+): Promise<void> {
+  await forEachInTimeSlices(events, (event, index) => {
+    if (index > 0) {
+      const previous = events[index - 1];
+      const interval = measureInterval(previous, event, frameRate);
+      // A jam or an offset edit moves timecode but not the footage, so UTC bridges it.
+      const wasMoved = interval.hasJump || event.entry.offsetMs !== previous.entry.offsetMs;
+      event.position =
+        previous.position + (wasMoved ? interval.utcFrameCount : interval.timecodeFrameCount);
+    }
+  });
+}
+
 /** A take runs from its clap to the next one, or back to the previous one for a tail slate. */
 function selectTake(events: TimelineEvent[], clapIndex: number): TimelineEvent[] {
   const step = events[clapIndex].entry.isTailSlate ? -1 : 1;
@@ -129,16 +146,7 @@ export async function alignByClap(
     );
   }
   const selectedEvents = hasCameraKeptRolling ? events : selectTake(events, events.indexOf(clap));
-  await forEachInTimeSlices(selectedEvents, (event, index) => {
-    if (index > 0) {
-      const previous = selectedEvents[index - 1];
-      const interval = measureInterval(previous, event, frameRate);
-      // A jam or an offset edit moves timecode but not the footage, so UTC bridges it.
-      const wasMoved = interval.hasJump || event.entry.offsetMs !== previous.entry.offsetMs;
-      event.position =
-        previous.position + (wasMoved ? interval.utcFrameCount : interval.timecodeFrameCount);
-    }
-  });
+  await positionByElapsedTime(selectedEvents, frameRate);
 
   const shift = flashFrameIndex - clap.position;
   const timeline = createEmptyTimeline();

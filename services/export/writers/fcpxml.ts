@@ -4,12 +4,17 @@ import {getRateProperties} from '../../timecode';
 import type {Marker} from '../markers';
 import type {ExportPlan} from '../plan';
 import type {Timeline, TimelineEvent} from '../timeline';
-import {createSequenceName, listMarkerDocuments, type TextWriter} from './writer';
+import {createTimelineName, listMarkerDocuments, type TextWriter} from './writer';
 
 /** Returns rational seconds that are a whole multiple of the frame duration. */
 function formatTime(frameCount: number, frameRate: FrameRate): string {
   const {numerator, denominator} = getRateProperties(frameRate);
   return `${frameCount * denominator}/${numerator}s`;
+}
+
+/** Final Cut Pro is reported to reject a whole file for a slash in an event or project name. */
+function escapeName(name: string): string {
+  return escapeMarkup(name.replace(/[/\\]/g, '-'));
 }
 
 function renderMarker(marker: Marker, group: TimelineEvent[], frameRate: FrameRate): string {
@@ -35,8 +40,8 @@ function renderLibrary(plan: ExportPlan, timeline: Timeline, markerText: string)
     <format id="r1" frameDuration="${formatTime(1, frameRate)}" width="1920" height="1080"/>
   </resources>
   <library>
-    <event name="${escapeMarkup(plan.project.name)}">
-      <project name="${escapeMarkup(createSequenceName(plan, timeline.events[0].date))}">
+    <event name="${escapeName(plan.project.name)}">
+      <project name="${escapeName(createTimelineName(plan, timeline))}">
         <sequence format="r1" duration="${duration}" tcStart="${start}" tcFormat="${timecodeFormat}">
           <spine>
             <gap name="Gap" offset="${start}" start="${start}" duration="${duration}">${markerText}

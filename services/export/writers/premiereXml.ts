@@ -3,7 +3,7 @@ import {formatTimecode, getRateProperties} from '../../timecode';
 import type {Marker, MarkerColor} from '../markers';
 import type {ExportPlan} from '../plan';
 import type {Timeline} from '../timeline';
-import {createSequenceName, listMarkerDocuments, type TextWriter} from './writer';
+import {createTimelineName, listMarkerDocuments, type TextWriter} from './writer';
 
 /** Green is Premiere's default and has no value. */
 const PREMIERE_COLORS: Record<Exclude<MarkerColor, 'green'>, number> = {
@@ -27,7 +27,7 @@ function renderMarker({position, name, comment, color}: Marker, timeline: Timeli
 }
 
 function renderSequence(plan: ExportPlan, timeline: Timeline, markerText: string): string {
-  const {startPosition, endPosition, events} = timeline;
+  const {startPosition, endPosition} = timeline;
   const {nominalRate, denominator, isDropFrame} = getRateProperties(plan.frameRate);
   const ntsc = denominator === 1001 ? 'TRUE' : 'FALSE';
   const rate = `<rate><timebase>${nominalRate}</timebase><ntsc>${ntsc}</ntsc></rate>`;
@@ -37,7 +37,7 @@ function renderSequence(plan: ExportPlan, timeline: Timeline, markerText: string
   <sequence id="sequence-1">
     <duration>${endPosition - startPosition}</duration>
     ${rate}
-    <name>${escapeMarkup(createSequenceName(plan, events[0].date))}</name>
+    <name>${escapeMarkup(createTimelineName(plan, timeline))}</name>
     <media>
       <video>
         <format>

@@ -1,5 +1,6 @@
 import {forEachInTimeSlices} from '../../concurrency';
 import {formatEntryType, joinParts} from '../entryText';
+import {formatPartLabel} from '../fileNames';
 import {createMergedMarker, groupByFrame, type Marker} from '../markers';
 import type {ExportPlan} from '../plan';
 import type {Timeline, TimelineEvent} from '../timeline';
@@ -44,6 +45,18 @@ export function createSequenceName(plan: ExportPlan, date: string): string {
       reelName,
       timelines.length > 1 && date,
       alignedClap && formatEntryType(alignedClap.entry, labels),
+    ],
+    ' - ',
+  );
+}
+
+/** Ends with the ordinal of the file name, because two timelines can share a date. */
+export function createTimelineName(plan: ExportPlan, timeline: Timeline): string {
+  const {timelines} = plan;
+  return joinParts(
+    [
+      createSequenceName(plan, timeline.events[0].date),
+      formatPartLabel(timelines.indexOf(timeline), timelines.length),
     ],
     ' - ',
   );
