@@ -1,4 +1,5 @@
 import {createFullDiskInterceptor} from '../../dev/fakes/writeFaults';
+import {importSampleShoot} from '../../dev/importSampleShoot';
 import {launchApp, launchWithProject} from '../support/testDevice';
 
 function logNote({log, clock, getProject}, text) {
@@ -110,4 +111,19 @@ test('a marker logged during an undo keeps its counters', async () => {
   const marker = await log.logMarker(getProject().id, 'nextPart');
   await Promise.all([log.undoMarker(marker), log.logMarker(getProject().id, 'nextChapter')]);
   expect(getProject()).toMatchObject({chapter: 2, part: 1, entryCount: 1});
+});
+
+test('a long log shows its newest entries before the rest has loaded', async () => {
+  const {device, adapters} = await launchApp();
+  await importSampleShoot(adapters, {entryCount: 1200});
+  const {log} = await launchApp(device);
+  const states = [];
+  log.store.subscribe(({status, items}) =>
+    states.push([status, items.length, items.at(-1)?.entry.sequenceNumber]),
+  );
+  await log.loadLog();
+  expect(states.slice(-2)).toEqual([
+    ['loading', 100, 1200],
+    ['loaded', 1200, 1200],
+  ]);
 });

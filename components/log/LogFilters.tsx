@@ -1,6 +1,7 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
 import {MARKER_TYPES} from '../../services/log';
 import {layout, PAGE_PADDING} from '../../stylesheets';
 import {ChoiceGroup} from '../generic/ChoiceGroup';
@@ -55,6 +56,8 @@ const SceneSelect = memo(function SceneSelectView({
 
 export function LogFilters({filter, scenes, onChange}: LogFiltersProps): ReactNode {
   const {t} = useTranslation();
+  // Most entries add no scene, so the picker keeps its options.
+  const stableScenes = useShallow(() => scenes)(null);
   const typeFilters = Object.keys(TYPE_FILTERS) as FilterInput['typeFilter'][];
   return (
     <View>
@@ -67,7 +70,7 @@ export function LogFilters({filter, scenes, onChange}: LogFiltersProps): ReactNo
           />
         </View>
         <View style={styles.scene}>
-          <SceneSelect scene={filter.scene} scenes={scenes} onChange={onChange} />
+          <SceneSelect scene={filter.scene} scenes={stableScenes} onChange={onChange} />
         </View>
       </View>
       <ScrollView

@@ -22,7 +22,7 @@ import {EMPTY_FILTER, type FilterInput, LogFilters, TYPE_FILTERS} from './LogFil
 import {LogList} from './LogList';
 import {UndoNotices} from './UndoNotices';
 
-function ProjectLog({items}: Pick<LogState, 'items'>): ReactNode {
+function ProjectLog({items, status}: LogState): ReactNode {
   const {t} = useTranslation();
   const {log} = useServices();
   const navigation = useRootNavigation();
@@ -52,23 +52,25 @@ function ProjectLog({items}: Pick<LogState, 'items'>): ReactNode {
     [items, subject],
   );
 
-  const emptyState =
-    items.length === 0 ? (
-      <EmptyState
-        icon={List}
-        title={t('log.empty')}
-        action={{
-          label: t('log.goToClock'),
-          onPress: () => navigation.navigate('Home', {screen: 'Clock'}),
-        }}
-      />
-    ) : (
-      <EmptyState
-        icon={Search}
-        title={t('log.noMatches')}
-        action={{label: t('log.clearFilters'), onPress: () => setFilter(EMPTY_FILTER)}}
-      />
-    );
+  const isLoading = status !== 'loaded';
+  const emptyState = isLoading ? (
+    <Spinner />
+  ) : items.length === 0 ? (
+    <EmptyState
+      icon={List}
+      title={t('log.empty')}
+      action={{
+        label: t('log.goToClock'),
+        onPress: () => navigation.navigate('Home', {screen: 'Clock'}),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon={Search}
+      title={t('log.noMatches')}
+      action={{label: t('log.clearFilters'), onPress: () => setFilter(EMPTY_FILTER)}}
+    />
+  );
   return (
     <View style={[layout.fill, layout.contentWidth]}>
       {items.length > 0 && (
@@ -89,7 +91,8 @@ function ProjectLog({items}: Pick<LogState, 'items'>): ReactNode {
         <InvalidRecordsNotice />
         <FailureNotice action={action} />
         <UndoNotices />
-        {rows.length > 0 && (
+        {rows.length > 0 && isLoading && <Spinner />}
+        {rows.length > 0 && !isLoading && (
           <ListTotals
             totals={(['entryCount', 'clapCount', 'goodTakeCount'] as const).map(key =>
               t(`log.${key}`, {count: totals[key]}),
@@ -105,7 +108,8 @@ function ProjectLog({items}: Pick<LogState, 'items'>): ReactNode {
 export function LogScreen(): ReactNode {
   const {t} = useTranslation();
   const {log} = useServices();
-  const {projectId, status, items} = useFocusedStore(log.store);
+  const state = useFocusedStore(log.store);
+  const {projectId, status} = state;
   // A failure is reported through `status`.
   const loadLog = useCallback(() => log.loadLog().catch(() => undefined), [log]);
   useEffect(() => {
@@ -126,7 +130,7 @@ export function LogScreen(): ReactNode {
       />
     );
   }
-  return status === 'loaded' ? <ProjectLog key={projectId} items={items} /> : <Spinner />;
+  return <ProjectLog key={projectId} {...state} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import {type Entry, entrySchema} from '../../models';
 import {forEachInTimeSlices} from '../concurrency';
 import {findProject, type ProjectRepository, selectCurrentProject} from '../projects';
-import {getEntryKey, getEntryKeyPrefix, type RecordStore} from '../storage';
+import {getEntryId, getEntryKey, getEntryKeyPrefix, type RecordStore} from '../storage';
 import {indexEntry, type IndexedEntry} from './logSearch';
 import {summarizeLog} from './logSummary';
 
@@ -10,7 +10,7 @@ import {summarizeLog} from './logSummary';
 export interface LogState {
   projectId: string | null;
   status: 'unloaded' | 'loading' | 'loaded' | 'failed';
-  /** Oldest first. Empty until `status` is `loaded`. */
+  /** Oldest first. While a long log is loading, only its newest entries. */
   items: IndexedEntry[];
   /** Available without loading the log. */
   latestEntry: Entry | null;
@@ -27,6 +27,10 @@ export interface LogCache {
   /** Reflects a recorded deletion. */
   dropEntry(entry: Entry): void;
 }
+
+const PREVIEW_ENTRY_COUNT = 100;
+/** A shorter log loads about as fast as its preview. */
+const MIN_PREVIEWED_LOG_LENGTH = 1000;
 
 type ItemsUpdate = (items: IndexedEntry[]) => IndexedEntry[];
 
@@ -60,9 +64,9 @@ export async function createLogCache(
   /** The running load, with the changes that were committed after it started. */
   let activeLoad: {promise: Promise<void>; updates: ItemsUpdate[]} | null = null;
 
-  async function readStoredEntries(projectId: string): Promise<Entry[]> {
+  async function readStoredEntries(projectId: string, keys?: string[]): Promise<Entry[]> {
     const deletedIds = new Set(repository.getProject(projectId).deletedEntryIds);
-    const keys = await records.listKeys(getEntryKeyPrefix(projectId));
+    keys ??= await records.listKeys(getEntryKeyPrefix(projectId));
     const entries = await records.readRecords(keys, entrySchema);
     return entries
       .filter(entry => !deletedIds.has(entry.id))
@@ -84,8 +88,22 @@ export async function createLogCache(
     }
   }
 
+  async function publishPreview(projectId: string, updates: ItemsUpdate[]): Promise<void> {
+    const {entryCount, sequenceCounter} = repository.getProject(projectId);
+    if (entryCount >= MIN_PREVIEWED_LOG_LENGTH) {
+      const keys = Array.from({length: PREVIEW_ENTRY_COUNT}, (_, index) =>
+        getEntryKey(getEntryId(projectId, sequenceCounter - index)),
+      );
+      const entries = await readStoredEntries(projectId, keys);
+      if (activeLoad?.updates === updates) {
+        store.setState({items: entries.map(indexEntry)});
+      }
+    }
+  }
+
   async function runLoad(projectId: string, updates: ItemsUpdate[]): Promise<void> {
     try {
+      await publishPreview(projectId, updates);
       const items: IndexedEntry[] = [];
       await forEachInTimeSlices(await readStoredEntries(projectId), entry =>
         items.push(indexEntry(entry)),

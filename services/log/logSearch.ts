@@ -3,6 +3,7 @@ import type {Entry, EntryType} from '../../models';
 export interface IndexedEntry {
   entry: Entry;
   searchText: string;
+  utcMs: number;
 }
 
 type SearchField = 'scene' | 'take' | 'clapNumber' | 'chapter' | 'part';
@@ -51,7 +52,11 @@ export function foldText(text: string): string {
 
 export function indexEntry(entry: Entry): IndexedEntry {
   const {text = '', scene = '', clapNumber = ''} = entry;
-  return {entry, searchText: foldText(`${text}\n${scene}\n${clapNumber}`)};
+  return {
+    entry,
+    utcMs: Date.parse(entry.wallClock),
+    searchText: foldText(`${text}\n${scene}\n${clapNumber}`),
+  };
 }
 
 type ItemMatcher = (item: IndexedEntry) => boolean;

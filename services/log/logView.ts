@@ -17,7 +17,7 @@ interface LogView {
 /** Derives what does not depend on the filter once, so that a keystroke only runs the filter. */
 export function createLogView(items: IndexedEntry[]): LogView {
   const entries = items.map(item => item.entry);
-  const days = splitShootDays(entries).reverse();
+  const days = splitShootDays(entries, index => items[index].utcMs).reverse();
   const scenes = new Set(entries.map(entry => entry.scene).reverse());
   return {
     scenes: [...scenes].filter(scene => scene !== undefined),

@@ -23,12 +23,13 @@ export function formatLocalDate(utcMs: number): string {
  */
 export function splitShootDays<Item extends Pick<Entry, 'wallClock'>>(
   entries: readonly Item[],
+  getUtcMs = (index: number): number => Date.parse(entries[index].wallClock),
 ): ShootDay<Item>[] {
   const days: ShootDay<Item>[] = [];
   let startMs = -Infinity;
   let previousMs = -Infinity;
-  for (const entry of entries) {
-    const utcMs = Date.parse(entry.wallClock);
+  for (let index = 0; index < entries.length; index++) {
+    const utcMs = getUtcMs(index);
     if (Math.abs(utcMs - previousMs) >= SHOOT_BREAK_MS || utcMs - startMs >= DAY_MS) {
       startMs = utcMs;
       const date = formatLocalDate(utcMs);
@@ -36,7 +37,7 @@ export function splitShootDays<Item extends Pick<Entry, 'wallClock'>>(
         days.push({date, entries: []});
       }
     }
-    days[days.length - 1].entries.push(entry);
+    days[days.length - 1].entries.push(entries[index]);
     previousMs = utcMs;
   }
   return days;
