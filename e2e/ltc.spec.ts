@@ -233,3 +233,21 @@ test('the latency trim accepts a typographic minus and a decimal comma, and reje
   await app.openTab('Settings');
   await expect(field).toHaveValue('-12.5');
 });
+
+test('a clap in the moment that the slate opens has its beep', async ({app}) => {
+  await app.launchWithProject({audioRoute: 'speaker'});
+  await app.page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      const slate = document.querySelector('[data-testid=slate]');
+      if (slate) {
+        observer.disconnect();
+        setTimeout(() => slate.click());
+      }
+    }).observe(document.body, {childList: true, subtree: true});
+  });
+  const chunks = await captureOutput(app, async () => {
+    await app.tapButton('Clap');
+    await expect.poll(() => app.readEntries()).toHaveLength(1);
+  });
+  expect(measureLevelDb(chunks, 'left')).toBeCloseTo(-0.9, 1);
+});

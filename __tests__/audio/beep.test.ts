@@ -42,10 +42,38 @@ test.each([
   expect(capture.getPeak('left')).toBeCloseTo(peak, 3);
 });
 
-test('a cancelled beep and a beep whose instant has passed are silent', async () => {
+test.each([0, 100, 550])(
+  'a beep scheduled while the output takes %d ms to open leaves at its instant',
+  async openingMs => {
+    const {audio, device, clocks} = await createAudioFixture({jitterMs: 5});
+    const {openOutput} = device;
+    device.openOutput = () =>
+      new Promise(resolve => setTimeout(resolve, openingMs)).then(openOutput);
+    const capture = captureOutput(device);
+    audio.acquireOutput();
+    const beepMs = clocks.getMonotonicMs() + audio.getBeepLeadMs();
+    audio.scheduleBeep(beepMs, 80);
+    for (let elapsedMs = 0; elapsedMs < 1000; elapsedMs += 5) {
+      await device.advanceTime(5);
+      jest.advanceTimersByTime(5);
+    }
+
+    expect(Math.abs(capture.getOnsetMs('left') - beepMs)).toBeLessThan(5);
+    expect(audio.getBeepLeadMs()).toBeLessThan(50);
+  },
+);
+
+test('an output that never opens delays claps for less than a second', async () => {
+  const {audio, device} = await createAudioFixture();
+  device.openOutput = () => new Promise(() => {});
+  audio.acquireOutput();
+  expect(audio.getBeepLeadMs()).toBeLessThan(1000);
+  await device.advanceTime(1000);
+  expect(audio.getBeepLeadMs()).toBeLessThan(50);
+});
+
+test('a beep whose instant has passed is silent', async () => {
   const {audio, device, capture, getEarliestBeepMs} = await openSlateOutput();
-  const cancelBeep = audio.scheduleBeep(getEarliestBeepMs() + 100, 80);
-  cancelBeep();
   audio.scheduleBeep(getEarliestBeepMs() - 100, 80);
   await device.advanceTime(500);
   expect(capture.getPeak('left')).toBe(0);
@@ -53,12 +81,12 @@ test('a cancelled beep and a beep whose instant has passed are silent', async ()
 
 test('scheduleBeep does not throw when the output failed or the duration is invalid', async () => {
   const {audio, device, getEarliestBeepMs} = await openSlateOutput();
-  expect(() => audio.scheduleBeep(getEarliestBeepMs(), -80)()).not.toThrow();
+  expect(() => audio.scheduleBeep(getEarliestBeepMs(), -80)).not.toThrow();
   device.setFailing(true);
   device.setRoute('speaker');
   await device.advanceTime(100);
   expect(audio.store.getState().outputStatus).toBe('failed');
-  expect(() => audio.scheduleBeep(getEarliestBeepMs(), 80)()).not.toThrow();
+  expect(() => audio.scheduleBeep(getEarliestBeepMs(), 80)).not.toThrow();
 });
 
 test('in the background the output stays open for LTC only', async () => {

@@ -12,6 +12,9 @@ import {
 } from './inputStream';
 import {createTimedOutput, type TimedOutput} from './timedOutput';
 
+/** Covers the first opening on Android, which measures the port's latency for about 400 ms. */
+const OUTPUT_STARTUP_MS = 700;
+
 export interface AudioEngineState {
   route: AudioRoute;
   /** Every queue has stopped by the time the status is `closed`, `interrupted` or `failed`. */
@@ -22,6 +25,8 @@ export interface AudioEngine {
   store: StoreApi<AudioEngineState>;
   /** Returns null unless the status is `calibrating` or `ready`. */
   getOutput(): TimedOutput | null;
+  /** Returns how much longer an output that is being opened may take to render, otherwise 0. */
+  getRemainingStartupMs(): number;
   /** Keeps the output running until the returned function is called. */
   acquireOutput(): () => void;
   /** Tries to leave the status `interrupted` or `failed`. */
@@ -49,6 +54,7 @@ export function createAudioEngine(
   let input: ManagedInput | null = null;
   let isInterrupted = false;
   let hasRetried = false;
+  let startupDeadlineMs = -Infinity;
 
   function isSuspended(): boolean {
     return ['interrupted', 'failed'].includes(store.getState().outputStatus);
@@ -153,6 +159,7 @@ export function createAudioEngine(
   }
 
   function scheduleUpdate(): void {
+    startupDeadlineMs = clocks.getMonotonicMs() + OUTPUT_STARTUP_MS;
     void runExclusive(() => updateDevice().catch(handleFailure));
   }
 
@@ -192,6 +199,10 @@ export function createAudioEngine(
   return {
     store,
     getOutput: () => timedOutput,
+    getRemainingStartupMs: () =>
+      isOutputRequired() && !timedOutput?.hasStarted()
+        ? Math.max(0, startupDeadlineMs - clocks.getMonotonicMs())
+        : 0,
     resumeOutput,
     acquireOutput() {
       const holder = Symbol();

@@ -17,6 +17,9 @@ import {computeWaveform, type Waveform} from './waveform';
 const BEEP_MARGIN_MS = 25;
 /** A later beep would mark the wrong frame, which misleads an editor more than a missing one. */
 const MAX_BEEP_DELAY_MS = 15;
+const STARTUP_POLL_INTERVAL_MS = 10;
+/** How late a poll may run on a busy JS thread. */
+const TIMER_MARGIN_MS = 50;
 const ROOM_BEEP_AMPLITUDE = 0.9;
 
 interface AudioSessionState extends AudioEngineState {
@@ -38,13 +41,13 @@ export interface AudioSessionManager extends Pick<AudioEngine, 'resumeOutput' | 
   store: StoreApi<AudioSessionState>;
   /** Keeps the output running in the foreground, until the returned function is called. */
   acquireOutput(): () => void;
-  /** Returns how far ahead of now a beep must be scheduled. */
+  /** Returns how far ahead of now a beep must be scheduled. It is longer while the output opens. */
   getBeepLeadMs(): number;
   /**
    * Plays 1 kHz from `monotonicMs` on the channels without LTC, while the output is acquired.
-   * Never throws. Returns a function that cancels the beep.
+   * Never throws.
    */
-  scheduleBeep(monotonicMs: number, durationMs: number): () => void;
+  scheduleBeep(monotonicMs: number, durationMs: number): void;
   /** Keeps the output running, also in the background, and other signals off the LTC channel. */
   reserveLtc(notification: BackgroundNotification): LtcReservation;
   /** `path` is an absolute `FileSystem` path. Rejects when the file cannot be decoded. */
@@ -117,17 +120,17 @@ export function createAudioSessionManager({
     beepChannels.forEach((channel, cancelBeep) => channel !== spareChannel && cancelBeep());
   }
 
-  function enqueueBeep(monotonicMs: number, durationMs: number): (() => void) | null {
+  function enqueueBeep(monotonicMs: number, durationMs: number): void {
     const output = engine.getOutput();
     output?.observeClock();
     if (!output?.hasStarted()) {
-      return null;
+      return;
     }
     const startIndex = output.getSampleIndex(monotonicMs);
     const channel = findBeepChannel(ltcQueue?.listChannels(startIndex));
     const delayMs = convertSamplesToMs(output.getRenderedSampleCount() - startIndex);
     if (!channel || delayMs > MAX_BEEP_DELAY_MS) {
-      return null;
+      return;
     }
     // A beep louder than LTC would reach its channel as crosstalk, and clip a microphone input.
     const amplitude = isCableConnected()
@@ -140,7 +143,26 @@ export function createAudioSessionManager({
     }
     beepChannels.set(cancelBeep, channel);
     queue.enqueueBuffer(renderBeep(durationMs, amplitude), channel);
-    return cancelBeep;
+  }
+
+  function getOutputLeadMs(): number {
+    return Math.max(0, engine.getOutput()?.getLatencyMs() ?? 0) + BEEP_MARGIN_MS;
+  }
+
+  function scheduleBeep(monotonicMs: number, durationMs: number): void {
+    // Until calibration ends, the time mapping is missing or coarse, so the beep is enqueued as late as possible.
+    if (
+      engine.store.getState().outputStatus !== 'ready' &&
+      monotonicMs - clocks.getMonotonicMs() > getOutputLeadMs() + TIMER_MARGIN_MS
+    ) {
+      setTimeout(() => scheduleBeep(monotonicMs, durationMs), STARTUP_POLL_INTERVAL_MS);
+      return;
+    }
+    try {
+      enqueueBeep(monotonicMs, durationMs);
+    } catch {
+      // The clap is logged and flashed without its beep.
+    }
   }
 
   function setLtcReserved(notification: BackgroundNotification | null): void {
@@ -200,16 +222,8 @@ export function createAudioSessionManager({
     },
     resumeOutput: engine.resumeOutput,
     openInput: engine.openInput,
-    getBeepLeadMs: () => Math.max(0, engine.getOutput()?.getLatencyMs() ?? 0) + BEEP_MARGIN_MS,
-    scheduleBeep(monotonicMs, durationMs) {
-      try {
-        const cancelBeep = enqueueBeep(monotonicMs, durationMs);
-        return () => cancelBeep?.();
-      } catch {
-        // The clap is logged and flashed without its beep.
-        return () => undefined;
-      }
-    },
+    getBeepLeadMs: () => engine.getRemainingStartupMs() + getOutputLeadMs(),
+    scheduleBeep,
     reserveLtc(notification) {
       activePlayer?.pause();
       const releaseOutput = engine.acquireOutput();
