@@ -80,6 +80,26 @@ test.each([
   expect(coveredTrials.length / trials.length).toBeGreaterThan(0.85);
 });
 
+test.each([
+  ['23.976', 30, 10],
+  ['23.976', 30, 12],
+  ['25', 30, 10],
+  ['25', 30, 15],
+  ['29.97DF', 25, 15],
+])(
+  'a %s display, read %d times a second and refreshed at %d Hz, jams within a frame and its uncertainty',
+  (frameRate, readsPerSecond, refreshHz) => {
+    const trials = runTrials({frameRate, readsPerSecond, refreshHz, durationMs: 5000}).filter(
+      trial => trial.uncertaintyMs,
+    );
+    expect(trials.length).toBeGreaterThan(50);
+    expect(getErrorPercentile(trials, 1)).toBeLessThan(1);
+    expect(
+      trials.filter(trial => convertFramesToMs(trial.errorFrames, frameRate) > trial.uncertaintyMs),
+    ).toEqual([]);
+  },
+);
+
 test.each([10, 30])('a frozen display gives no position at %d reads a second', readsPerSecond => {
   const random = createRandom(6);
   for (let trialIndex = 0; trialIndex < 200; trialIndex++) {

@@ -4,9 +4,9 @@ import {
   convertMsToFrames,
   getRateProperties,
   parseTimecode,
-  subtractFrames,
   wrapFrames,
 } from '../timecode';
+import {compensateDisplayLag} from './displayLag';
 import {fitRate, type RateFit} from './rateFit';
 
 /** One rate for each nominal rate. A few seconds cannot tell 23.976 from 24. */
@@ -27,8 +27,6 @@ const FROZEN_DURATION_MS = 190;
 const FROZEN_WINDOW_MS = 1050;
 /** Timestamp errors narrow the intersection of the reads' intervals without improving it. */
 const TIMESTAMP_UNCERTAINTY_MS = 4;
-/** A read further from the position is a misread, not a late display. */
-const MAX_DISPLAY_LAG_MS = 150;
 
 export interface DisplayRead {
   /** `HHMMSSFF` as recognized, so possibly wrong or not a valid label. */
@@ -83,27 +81,6 @@ function hasAdvancingRun({inlierIndices}: RateFit, reads: DisplayRead[]): boolea
     ) &&
     new Set(inlierIndices.map(readIndex => reads[readIndex].digits)).size >= MIN_CONSECUTIVE_COUNT
   );
-}
-
-/**
- * A display that refreshes less often than once a frame shows stale labels, which spread the interval
- * centres over more than one frame. Its mean lag is about three times their excess at the 80th percentile.
- */
-function estimateDisplayLagMs(
-  centers: Float64Array,
-  framePosition: number,
-  frameRate: FrameRate,
-): number {
-  const excessesMs = centers
-    .map(center =>
-      convertFramesToMs(
-        Math.abs(subtractFrames(center, framePosition, frameRate)) - 0.5,
-        frameRate,
-      ),
-    )
-    .filter(excessMs => excessMs < MAX_DISPLAY_LAG_MS)
-    .sort();
-  return 3 * Math.max(0, excessesMs[Math.floor(0.8 * (excessesMs.length - 1))]);
 }
 
 /**
@@ -162,13 +139,14 @@ export function estimateJam(reads: DisplayRead[], frameRate: FrameRate): JamEsti
     evidenceLead >= DECISIVE_LOG_EVIDENCE &&
     recentInlierCount >= MIN_CONSECUTIVE_COUNT &&
     hasConsensus(fit, reads);
+  const {framePosition, lagUncertaintyMs} = compensateDisplayLag(reads, fit, frameRate);
   return {
     status: isLocked ? 'locked' : 'provisional',
-    framePosition: wrapFrames(fit.framePosition, frameRate),
+    framePosition: wrapFrames(framePosition, frameRate),
     monotonicMs,
     uncertaintyMs:
       convertFramesToMs(2 * fit.deviationFrames, frameRate) +
       TIMESTAMP_UNCERTAINTY_MS +
-      estimateDisplayLagMs(fit.centers, fit.framePosition, frameRate),
+      lagUncertaintyMs,
   };
 }
