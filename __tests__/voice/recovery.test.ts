@@ -40,7 +40,7 @@ describe('kill', () => {
     });
   });
 
-  test('a kill before any one mutation leaves a playable entry, or neither entry nor file', async () => {
+  test('a kill before any one mutation keeps the second before the press, or neither entry nor file', async () => {
     const entryCounts = [];
     for (let killIndex = 0, mutationCount = Infinity; killIndex < mutationCount; killIndex++) {
       const killed = await launchVoiceApp();
@@ -60,13 +60,20 @@ describe('kill', () => {
       const entries = await app.readEntries();
       entryCounts.push(entries.length);
       expect(await app.listAudioFiles()).toHaveLength(entries.length);
-      for (const {durationSec, transcriptStatus} of entries) {
-        await expectCompleteNote(app, durationSec);
-        expect(transcriptStatus).toBe('done');
+      for (const entry of entries) {
+        const {samples, hasExactSizes} = await app.readAudio(entry);
+        const pressSampleIndex = (entry.tcFrames - entry.preRollTcFrames) * 1920;
+        const audioStartIndex = samples.findIndex(sample => sample !== 0);
+        expect([hasExactSizes, samples.length / 48_000]).toEqual([true, entry.durationSec]);
+        expect(findRampDiscontinuity(samples.subarray(audioStartIndex))).toBe(-1);
+        // At the press, the last 28 ms before it are still in transit.
+        expect(samples.length).toBeGreaterThan(pressSampleIndex - 1920);
+        expect(audioStartIndex).toBeLessThan(pressSampleIndex - 48_000);
+        expect(entry.transcriptStatus).toBe('done');
       }
       expect(app.device.storedValues.get('voiceJobs') ?? '[]').toBe('[]');
     }
-    // From the first appended samples on, no kill loses the entry.
+    // From the first written samples on, no kill loses the entry.
     expect(entryCounts.join('')).toMatch(/^0+1{8,}$/);
   });
 });
@@ -99,24 +106,29 @@ describe('full disk', () => {
     expect(await app.readLatestEntry()).toMatchObject(timestamp);
   });
 
-  test.each([0, 2])(
-    'a retry continues after append %i wrote an odd number of bytes',
-    async failureIndex => {
+  test.each([
+    ['appendBytes', 0, 3],
+    ['overwriteBytes', 0, 3],
+    ['overwriteBytes', 1, 3],
+    ['overwriteBytes', 3, 3.1],
+  ])(
+    'a retry continues after %s call %i wrote an odd number of bytes',
+    async (methodName, failureIndex, expectedSec) => {
       const app = await launchVoiceApp();
-      const {appendBytes} = app.adapters.fileSystem;
-      let appendCount = 0;
-      app.adapters.fileSystem.appendBytes = async (path, bytes) => {
-        if (appendCount++ === failureIndex) {
-          await appendBytes(path, bytes.subarray(0, 1001));
+      const writeBytes = app.adapters.fileSystem[methodName];
+      let writeCount = 0;
+      app.adapters.fileSystem[methodName] = async (path, bytes, byteOffset) => {
+        if (writeCount++ === failureIndex) {
+          await writeBytes(path, bytes.subarray(0, 1001), byteOffset);
           app.setDiskFull(true);
         }
-        await appendBytes(path, bytes);
+        await writeBytes(path, bytes, byteOffset);
       };
       await app.listenFor(3000);
       await app.recordNote(1000);
       app.setDiskFull(false);
       await app.voice.retrySaving();
-      await expectCompleteNote(app, 3);
+      await expectCompleteNote(app, expectedSec);
     },
   );
 

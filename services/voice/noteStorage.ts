@@ -16,9 +16,10 @@ const MAX_SAMPLE_COUNT = (PRE_ROLL_RANGE_SEC.max + MAX_RECORDING_SEC) * AUDIO_SA
 export interface NoteStorage {
   /** Writes the entry and its job in one transaction, before the file exists. Resolves to the entry ID. */
   createEntry(projectId: string, stamps: NoteStamps): Promise<string>;
-  /** Creates or completes the file's header. Resolves to the number of bytes that follow it. */
-  prepareFile(entryId: string): Promise<number | null>;
-  appendBytes(entryId: string, bytes: Uint8Array): Promise<void | null>;
+  /** Creates or completes the file's header. */
+  prepareFile(entryId: string): Promise<void | null>;
+  /** `dataOffset` counts from the end of the header. Bytes before it that were never written are silence. */
+  writeBytes(entryId: string, bytes: Uint8Array, dataOffset: number): Promise<void | null>;
   /** Stores the file's actual length and queues its transcription. Removes an entry without audio or text. */
   finalizeNote(entryId: string): Promise<Entry | null>;
 }
@@ -98,10 +99,11 @@ export function createNoteStorage(
           );
           await fileSystem.appendBytes(path, header.subarray(fileSize));
         }
-        return Math.max(0, fileSize - WAV_HEADER_SIZE);
       }),
-    appendBytes: (entryId, bytes) =>
-      writeUnlessDeleted(entryId, path => fileSystem.appendBytes(path, bytes)),
+    writeBytes: (entryId, bytes, dataOffset) =>
+      writeUnlessDeleted(entryId, path =>
+        fileSystem.overwriteBytes(path, bytes, WAV_HEADER_SIZE + dataOffset),
+      ),
     async finalizeNote(entryId) {
       const file = await writeUnlessDeleted(entryId, async (path, metadata) => ({
         entry: metadata.entry,
