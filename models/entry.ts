@@ -14,8 +14,9 @@ export const entrySchema = z.object({
   tcFrames: z.int().nonnegative(),
   tcText: z.string(),
   wallClock: z.iso.datetime(),
-  /** The reference's offset at the time. It differs between two entries when the user moved timecode. */
+  /** The reference's offset and anchor at the time. One differs between two entries if timecode was set. */
   offsetMs: z.int().optional(),
+  anchorLocalMs: z.number().optional(),
   scene: z.string().optional(),
   take: z.int().positive().optional(),
   clapNumber: z.int().positive().optional(),
@@ -41,4 +42,7 @@ export const entrySchema = z.object({
 export type Entry = z.infer<typeof entrySchema>;
 
 /** One instant of the time reference, as an entry stores it. */
-export type Timestamp = Pick<Entry, 'tcFrames' | 'tcText' | 'wallClock' | 'offsetMs'>;
+export type Timestamp = Pick<
+  Entry,
+  'tcFrames' | 'tcText' | 'wallClock' | 'offsetMs' | 'anchorLocalMs'
+>;

@@ -2,7 +2,6 @@ import {z} from 'zod';
 import {frameRateSchema} from './frameRate';
 
 const jamSourceSchema = z.enum(['jammedCamera', 'jammedLtc', 'jammedTyped']);
-export type JamSource = z.infer<typeof jamSourceSchema>;
 
 const jamSchema = z.object({
   source: jamSourceSchema,

@@ -61,6 +61,10 @@ test.each([
   ['midnight', ['00:00:30:00', {day: 1, offsetMs: 0}]],
   ['a re-jam to another hour', ['07:00:00:00', {day: 1, localTime: '00:00:30'}]],
   ['an offset edit of 2 s', ['00:00:32:00', {day: 1, localTime: '00:00:30', offsetMs: 2000}]],
+  [
+    'a renewed anchor',
+    ['00:00:44:00', {day: 1, localTime: '00:00:30', offsetMs: 0, anchorLocalMs: 1}],
+  ],
   ['a network-time step of 2 s', ['00:00:30:00', {day: 1, localTime: '00:00:32', offsetMs: 0}]],
 ])('a note 60 s after the clap stays on the footage across %s', async (_, noteRow) => {
   const rows = [['23:59:30:00', {type: 'clap', offsetMs: 0}], noteRow];

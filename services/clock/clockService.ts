@@ -219,12 +219,14 @@ export async function createClockService({
         Math.floor(getFramePosition(frameRate, monotonicMs) + FRAME_EPSILON),
         frameRate,
       );
+      const {offsetMs, anchorLocalMs} = store.getState().sync;
       const utcMs = clocks.getUtcMs() + monotonicMs - clocks.getMonotonicMs();
       return {
         tcFrames,
         tcText: formatTimecode(tcFrames, frameRate),
         wallClock: new Date(utcMs).toISOString(),
-        offsetMs: store.getState().sync.offsetMs,
+        offsetMs,
+        anchorLocalMs,
       };
     },
     markAnchorUsed() {

@@ -107,8 +107,11 @@ export async function positionByElapsedTime(
     if (index > 0) {
       const previous = events[index - 1];
       const interval = measureInterval(previous, event, frameRate);
-      // A jam or an offset edit moves timecode but not the footage, so UTC bridges it.
-      const wasMoved = interval.hasJump || event.entry.offsetMs !== previous.entry.offsetMs;
+      // A new anchor or offset moves timecode but not the footage, so UTC bridges it.
+      const wasMoved =
+        interval.hasJump ||
+        event.entry.offsetMs !== previous.entry.offsetMs ||
+        event.entry.anchorLocalMs !== previous.entry.anchorLocalMs;
       event.position =
         previous.position + (wasMoved ? interval.utcFrameCount : interval.timecodeFrameCount);
     }

@@ -30,6 +30,11 @@ export function splitShootDays<Item extends Pick<Entry, 'wallClock'>>(
   let previousMs = -Infinity;
   for (let index = 0; index < entries.length; index++) {
     const utcMs = getUtcMs(index);
+    if (Number.isNaN(utcMs)) {
+      throw new RangeError(
+        `wallClock must be an ISO datetime, received ${entries[index].wallClock}`,
+      );
+    }
     if (Math.abs(utcMs - previousMs) >= SHOOT_BREAK_MS || utcMs - startMs >= DAY_MS) {
       startMs = utcMs;
       const date = formatLocalDate(utcMs);
