@@ -50,7 +50,7 @@ div:has(> select:focus-visible) {
 
   aside {
     display: grid;
-    gap: 8px;
+    gap: 6px;
     width: 340px;
     max-height: 100vh;
     overflow: auto;
@@ -66,7 +66,7 @@ div:has(> select:focus-visible) {
   aside select,
   aside button {
     min-width: 140px;
-    padding: 5px;
+    padding: 2px 5px;
     font: inherit;
   }
 }

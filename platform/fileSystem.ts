@@ -19,6 +19,6 @@ export interface FileSystem {
   writeText(path: string, text: string): Promise<void>;
   /** Creates the file when it is missing. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
-  /** Replaces bytes inside an existing file, without truncating it. */
+  /** Writes into an existing file without truncating it. An offset past the end extends it with zeros. */
   overwriteBytes(path: string, bytes: Uint8Array, byteOffset: number): Promise<void>;
 }
