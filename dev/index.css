@@ -1,3 +1,10 @@
+/* Android's system font, so that the layout does not depend on the fonts of a Linux computer. */
+@font-face {
+  font-family: 'Roboto';
+  font-weight: 100 900;
+  src: url('@fontsource-variable/roboto/files/roboto-latin-wght-normal.woff2');
+}
+
 @font-face {
   font-family: 'JetBrainsMono-Bold';
   src: url('../assets/fonts/JetBrainsMono-Bold.ttf');
