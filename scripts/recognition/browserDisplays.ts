@@ -8,7 +8,7 @@ import {EVALUATION_FONTS} from './fonts';
 
 interface BrowserDisplay {
   families: string[];
-  /** Pairs of text and background colours. */
+  /** Pairs of text and background colours, as #rgb. */
   palettes: string[][];
   hasUnlitSegments?: boolean;
   hasGlow?: boolean;
@@ -24,10 +24,10 @@ const SEGMENT_FAMILIES = [
   'DSEG7 Modern Mini',
 ];
 const LED_PALETTES = [
-  ['#ff3020', '#140404'],
-  ['#ffb020', '#100c08'],
-  ['#40ff60', '#000'],
-  ['#ffe8e0', '#300808'],
+  ['#f32', '#100'],
+  ['#fb2', '#110'],
+  ['#4f6', '#000'],
+  ['#fed', '#300'],
 ];
 const SCREEN_PALETTES = [
   ['#fff', '#000'],
@@ -61,7 +61,7 @@ export const BROWSER_DISPLAYS: Record<string, BrowserDisplay> = {
     families: EVALUATION_FONTS.pixel,
     palettes: [
       ['#fff', '#000'],
-      ['#6df', '#010408'],
+      ['#6df', '#001'],
     ],
     hasGlow: true,
   },
@@ -72,10 +72,10 @@ export const BROWSER_DISPLAYS: Record<string, BrowserDisplay> = {
 function createMarkup(
   random: Random,
   display: BrowserDisplay,
+  [color, background]: string[],
   text: string,
   isHandheld: boolean,
 ): string {
-  const [color, background] = random.pickItem(display.palettes);
   const style = display.hasUnlitSegments ? random.pickItem(['normal', 'italic']) : 'normal';
   const weight = display.hasDotMask ? 700 : random.pickItem([400, 700]);
   const pickAngle = (maxDegrees: number): string =>
@@ -108,13 +108,13 @@ async function decodeLuma(random: Random, jpeg: Buffer): Promise<LumaImage> {
   const context = createCanvas(WIDTH, HEIGHT).getContext('2d');
   context.drawImage(await loadImage(jpeg), 0, 0);
   const {data} = context.getImageData(0, 0, WIDTH, HEIGHT);
-  const noiseSigma = random.getUniform(1, 8);
+  const noiseAmplitude = random.getUniform(3, 20);
   const pixels = new Uint8ClampedArray(WIDTH * HEIGHT).map(
     (_pixel, index) =>
       0.299 * data[index * 4] +
       0.587 * data[index * 4 + 1] +
       0.114 * data[index * 4 + 2] +
-      noiseSigma * random.getGaussian(),
+      noiseAmplitude * (random.getUniform() - random.getUniform()),
   );
   return {pixels: new Uint8Array(pixels.buffer), width: WIDTH, height: HEIGHT};
 }
@@ -126,11 +126,12 @@ export async function renderBrowserDisplay(
   display: BrowserDisplay,
   text: string,
   isHandheld: boolean,
-): Promise<LumaImage> {
+): Promise<{image: LumaImage; hasDarkDigits: boolean}> {
+  const palette = random.pickItem(display.palettes);
   // The segment fonts have no semicolon.
   const displayText = display.hasUnlitSegments ? text.replaceAll(';', '.') : text;
   await page.setViewportSize({width: WIDTH, height: HEIGHT});
-  await page.setContent(createMarkup(random, display, displayText, isHandheld));
+  await page.setContent(createMarkup(random, display, palette, displayText, isHandheld));
   await page.evaluate(
     widthPx => {
       const main = document.querySelector('main')!;
@@ -138,8 +139,7 @@ export async function renderBrowserDisplay(
     },
     WIDTH * random.getUniform(isHandheld ? 0.42 : 0.8, 0.95),
   );
-  return decodeLuma(
-    random,
-    await page.screenshot({type: 'jpeg', quality: random.getInteger(50, 90)}),
-  );
+  const jpeg = await page.screenshot({type: 'jpeg', quality: random.getInteger(50, 90)});
+  // The green component orders every palette's two colours by luma.
+  return {image: await decodeLuma(random, jpeg), hasDarkDigits: palette[0][2] < palette[1][2]};
 }

@@ -58,8 +58,8 @@ const DISPLAYS = {
       if (random.getUniform() < 0.5) {
         return distortTypeface(random, pickFont(random, fonts.pixel, [400]));
       }
-      const font = pickFont(random, [...fonts.sans, ...fonts.monospace], [700]);
-      return createDotMatrixTypeface(random, rasterizeTypeface(font, random.getInteger(10, 18)), 0);
+      const font = pickFont(random, [...fonts.sans, ...fonts.monospace], [400, 700, 700]);
+      return createDotMatrixTypeface(random, rasterizeTypeface(font, random.getInteger(11, 18)), 0);
     },
   },
   'camera overlay': {darkInkProbability: 0.25, createTypeface: createStrokeTypeface},

@@ -17,6 +17,8 @@ export const TRAINING_FONTS: FontFamilies = {
     'Carlito',
     'Comfortaa',
     'DejaVu Sans',
+    'DejaVu Serif',
+    'Go',
     'Inter',
     'Jura',
     'Karla',
@@ -49,6 +51,7 @@ export const TRAINING_FONTS: FontFamilies = {
     'Monoid',
     'mononoki',
     'Nimbus Mono PS',
+    'OCRA',
   ],
   pixel: [
     'Px AmstradPC1512-2y',

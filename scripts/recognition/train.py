@@ -1,6 +1,6 @@
 """Trains the glyph network and writes its quantized weights.
 
-Usage: python3 train.py OUTPUT_PATH BATCH_COUNT DATASET_PATH...
+Usage: python3 train.py OUTPUT_PATH BATCH_COUNT DATASET_PATH
 """
 
 import json
@@ -12,16 +12,19 @@ from torch import nn
 from torch.nn.utils.fusion import fuse_conv_bn_eval
 
 SEED = 1
-BATCH_SIZE = 32
-WINDOW_STEP_COUNT = 96
+BATCH_SIZE = 24
+WEIGHT_DECAY = 0.02
+# The learning rate falls linearly to zero over this final fraction of the batches.
+DECAY_FRACTION = 0.65
+WINDOW_STEP_COUNT = 128
 # The outputs at each end of a window lack context and are excluded from the loss.
 CONTEXT_STEP_COUNT = 4
 # Inference skips zero activations, so a penalty on their mean makes it faster.
-SPARSITY_WEIGHT = 0.01
+SPARSITY_WEIGHT = 0.005
 
 # These mirror services/recognition and trainingExample.ts.
-STRIP_HEIGHT = 20
-STRIP_DIGIT_HEIGHT = 14
+STRIP_HEIGHT = 22
+STRIP_DIGIT_HEIGHT = 16
 CLASS_COUNT = 13
 STEP_OUTPUT_COUNT = 18
 ACTIVATION_SCALE = 16
@@ -33,7 +36,13 @@ MAX_ACCUMULATOR = 2**16 - 1
 ACCUMULATOR_HEADROOM = 1.4
 
 # Output channels, kernel (columns, rows) and stride of each hidden layer.
-HIDDEN_LAYERS = [(12, (4, 4), 2), (24, (4, 3), 2), (72, (3, 4), 1), (72, (3, 1), 1), (60, (3, 1), 1)]
+HIDDEN_LAYERS = [
+    (12, (4, 4), 2),
+    (24, (4, 4), 2),
+    (84, (3, 4), 1),
+    (72, (3, 1), 1),
+    (72, (3, 1), 1),
+]
 
 
 def create_network():
@@ -78,16 +87,33 @@ def compute_losses(network, activations, labels):
     return torch.stack([class_loss.mean(), geometry_loss, sparsity_loss])
 
 
+@torch.no_grad()
+def apply_muon_update(weight, momentum, learning_rate):
+    """Steps along the orthogonalized momentum. torch.optim.Muon accepts no convolution kernels."""
+    momentum.lerp_(weight.grad, 0.05)
+    update = weight.grad.lerp(momentum, 0.95).flatten(1)
+    update /= update.norm() + 1e-9
+    for _ in range(5):
+        gram = update @ update.T
+        update = 3.4445 * update + (2.0315 * gram @ gram - 4.775 * gram) @ update
+    weight -= learning_rate * (update.reshape(weight.shape) + WEIGHT_DECAY * weight)
+
+
 def train_network(network, records, generator, batch_count):
-    optimizer = torch.optim.AdamW(network.parameters(), weight_decay=0.05, fused=True)
-    schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, 6e-3, batch_count, pct_start=0.05)
+    momenta = {block[0].weight: torch.zeros_like(block[0].weight) for block in network[1:-1]}
+    adam = torch.optim.Adam([value for value in network.parameters() if value not in momenta], 6e-3)
+    schedule = torch.optim.lr_scheduler.LambdaLR(
+        adam, lambda batch_index: min(1, (1 - batch_index / batch_count) / DECAY_FRACTION)
+    )
     loss_weights = torch.tensor([1, 0.02, SPARSITY_WEIGHT])
     loss_sums = torch.zeros(3)
     for batch_number in range(1, batch_count + 1):
         losses = compute_losses(network, *sample_batch(records, generator, BATCH_SIZE))
-        optimizer.zero_grad()
+        network.zero_grad()
         (losses @ loss_weights).backward()
-        optimizer.step()
+        adam.step()
+        for weight, momentum in momenta.items():
+            apply_muon_update(weight, momentum, 2 * schedule.get_last_lr()[0])
         schedule.step()
         loss_sums += losses.detach()
         if batch_number % 1000 == 0:
@@ -122,12 +148,12 @@ def quantize_network(network, activations):
 
 
 def main():
-    output_path, batch_count, *dataset_paths = sys.argv[1:]
+    output_path, batch_count, dataset_path = sys.argv[1:]
     torch.manual_seed(SEED)
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     generator = numpy.random.default_rng(SEED)
-    records = numpy.concatenate([numpy.fromfile(path, RECORD_TYPE) for path in dataset_paths])
+    records = numpy.fromfile(dataset_path, RECORD_TYPE)
     network = create_network()
     train_network(network, records, generator, int(batch_count))
     calibration_pixels, _ = sample_batch(records, generator, 2000)

@@ -1,5 +1,5 @@
 // One training example: a normalized strip and the expected network output at each step.
-import type {Random} from '../../dev/random';
+import {createRandom, type Random} from '../../dev/random';
 import {normalizeContrast} from '../../services/recognition/contrast';
 import {
   BLANK_CLASS,
@@ -7,7 +7,7 @@ import {
   OTHER_CLASS,
   SEPARATOR_CLASS,
 } from '../../services/recognition/glyphClasses';
-import {createImagePyramid} from '../../services/recognition/lumaImage';
+import {createImagePyramid, type ImagePyramid} from '../../services/recognition/lumaImage';
 import {
   getColumnCount,
   getLineNormal,
@@ -38,7 +38,7 @@ const STEP_PIXEL_COUNT = COLUMNS_PER_STEP * STRIP_HEIGHT;
 /** Pixels, class mask (uint16), centre row offset (int8) and height (uint8, 0 if there is none). */
 const RECORD_SIZE = STEP_PIXEL_COUNT + 4;
 const GEOMETRY_UNITS_PER_PIXEL = 8;
-const MIN_LEGIBLE_HEIGHT = 6.5;
+const MIN_LEGIBLE_HEIGHT = 7.5;
 
 function projectLinePoint(view: View, x: number, top: number, height: number): LinePoint {
   const [topX, topY] = view.projectPoint(x, top);
@@ -53,8 +53,8 @@ function projectLinePoint(view: View, x: number, top: number, height: number): L
 /** Returns the main text's line with the errors that localization makes, mostly small ones. */
 function createPerturbedLine(random: Random, scene: Scene, view: View): TextLine {
   const {left, right} = getInkExtent(scene.mainGlyphs);
-  const isCoarse = random.getUniform() < 0.2;
-  const height = Math.exp(isCoarse ? random.getUniform(-0.5, 0.65) : random.getGaussian() * 0.08);
+  const isCoarse = random.getUniform() < 0.13;
+  const height = Math.exp(isCoarse ? random.getUniform(-0.5, 0.65) : random.getGaussian() * 0.07);
   const offset = random.getUniform(-1, 1) * (0.04 + Math.abs(height - 1) / 2);
   const maxMargin = scene.sideGlyphs.length > 0 ? 3 : 1.6;
   const [start, end] = [
@@ -120,7 +120,7 @@ function encodeRecords(strip: Uint8Array, targets: Target[], backgroundMask: num
     let classMask = backgroundMask;
     if (nearest?.distance <= 0.5) {
       classMask = nearest.target.classMask;
-    } else if (nearest?.distance <= 1.3 && !(second?.distance < nearest.distance + 1)) {
+    } else if (nearest?.distance <= 1.6 && !(second?.distance < nearest.distance + 1)) {
       classMask |= nearest.target.classMask;
     }
     record.writeUInt16LE(classMask, STEP_PIXEL_COUNT);
@@ -135,16 +135,12 @@ function encodeRecords(strip: Uint8Array, targets: Target[], backgroundMask: num
   return records;
 }
 
-/** Returns one record per step, in the layout that train.py reads. */
-export function createTrainingExample(random: Random): Buffer {
-  const scene = createTrainingScene(random);
-  const view = createTrainingView(random, scene);
-  const image = captureImage(random, scene, view, createRandomDefects(random, scene));
+function encodeStrip(random: Random, scene: Scene, view: View, pyramid: ImagePyramid): Buffer {
   const line = createPerturbedLine(random, scene, view);
   // With the wrong polarity, the gaps between strokes must not be read as digits.
   const isInverted = random.getUniform() < 0.04;
   const polarity = scene.inkLuma > scene.backgroundLuma !== isInverted ? 1 : -1;
-  const strip = normalizeContrast(sampleStrip(createImagePyramid(image), line), polarity);
+  const strip = normalizeContrast(sampleStrip(pyramid, line), polarity);
   if (isInverted) {
     return encodeRecords(strip, [], BLANK_MASK | OTHER_MASK);
   }
@@ -152,4 +148,14 @@ export function createTrainingExample(random: Random): Buffer {
     .filter(({character}) => character !== ' ')
     .map(glyph => createTarget(glyph, view, line));
   return encodeRecords(strip, targets, BLANK_MASK);
+}
+
+/** Returns two differently perturbed strips of one image, in the layout that train.py reads. */
+export function createTrainingExample(seed: number): Buffer {
+  const random = createRandom(seed);
+  const scene = createTrainingScene(random);
+  const view = createTrainingView(random, scene);
+  const image = captureImage(random, scene, view, createRandomDefects(random, scene));
+  const pyramid = createImagePyramid(image);
+  return Buffer.concat(Array.from({length: 2}, () => encodeStrip(random, scene, view, pyramid)));
 }

@@ -2,7 +2,7 @@
 import type {Random} from '../../dev/random';
 import {createRandomScene, createRandomTimecode, type DisplayType} from './displays';
 import {TRAINING_FONTS} from './fonts';
-import {createRandomPose, createView, type View} from './rendering/projection';
+import {createRandomPose, createView, shiftView, type View} from './rendering/projection';
 import {getInkExtent, type Scene} from './rendering/scene';
 import {SEVEN_SEGMENT_CHARACTERS} from './typefaces/sevenSegment';
 
@@ -52,12 +52,12 @@ export function createTrainingScene(random: Random): Scene {
 /** Frames the text closely at low resolution, since only the strip is kept. */
 export function createTrainingView(random: Random, scene: Scene): View {
   const {left, right} = getInkExtent(scene.mainGlyphs);
-  const digitHeightPx = random.getUniform(11, 34);
+  const digitHeightPx = random.getUniform(12, 34);
   const border = random.getUniform() < 0.2 ? random.pickItem(['side', 'side', 'top']) : null;
-  const viewWidth = right - left + (border === 'side' ? random.getUniform(0.1, 1.2) : 5);
-  const tiltDegrees = random.getUniform(-3, 3);
+  const viewWidth = right - left + (border === 'side' ? random.getUniform(0.1, 1.2) : 4.2);
+  const tiltDegrees = random.getUniform(-2, 2);
   const viewHeight =
-    (border === 'top' ? 1.25 : 2.2) + (Math.abs(tiltDegrees) * Math.PI * viewWidth) / 180;
+    (border === 'top' ? 1.25 : 2) + (Math.abs(tiltDegrees) * Math.PI * viewWidth) / 180;
   const view = createView(scene, {
     ...createRandomPose(
       random,
@@ -66,16 +66,8 @@ export function createTrainingView(random: Random, scene: Scene): View {
     ),
     widthFraction: (right - left) / viewWidth,
     tiltDegrees,
+    shear: random.getUniform(-0.1, 0.1),
   });
   const shiftPx = random.getUniform(-0.65, 0.65) * digitHeightPx;
-  return {
-    ...view,
-    projectPoint(x, y) {
-      const [imageX, imageY] = view.projectPoint(x, y);
-      return [
-        imageX + (border === 'side' ? shiftPx : 0),
-        imageY + (border === 'top' ? shiftPx : 0),
-      ];
-    },
-  };
+  return shiftView(view, border === 'side' ? shiftPx : 0, border === 'top' ? shiftPx : 0);
 }

@@ -2,9 +2,13 @@
 // Zero inputs are skipped, and one multiplication serves three output channels: their sums occupy
 // separate 17-bit lanes of a double's 53-bit significand.
 
-/** Integer activations, indexed by column, then row, then channel. */
+/** Sparse integer activations. Cells are in column-major order. */
 export interface FeatureMap {
-  values: Uint8Array | Int16Array;
+  values: Int16Array;
+  /** For each entry of `values`, `cell * channelCount + channel`. */
+  indices: Int32Array;
+  /** The first entry of each cell, followed by the entry count. */
+  cellStarts: Int32Array;
   width: number;
   height: number;
   channelCount: number;
@@ -65,73 +69,86 @@ export function packLayer(layer: QuantizedLayer): PackedLayer {
   return {...layer, blocks};
 }
 
-/** If `isRectified`, negative outputs become zero (ReLU). */
+/** `pixels` is in column-major order. */
+export function createFeatureMap(pixels: Uint8Array, height: number): FeatureMap {
+  const indices = new Int32Array(pixels.length + 1);
+  for (let index = 0; index <= pixels.length; index++) {
+    indices[index] = index;
+  }
+  const width = pixels.length / height;
+  return {
+    values: new Int16Array(pixels),
+    indices,
+    cellStarts: indices,
+    width,
+    height,
+    channelCount: 1,
+  };
+}
+
+/** If `isRectified`, only positive outputs are stored (ReLU); otherwise all of them are. */
 export function applyConvolution(
   input: FeatureMap,
   layer: PackedLayer,
   isRectified: boolean,
 ): FeatureMap {
   const {kernelWidth, kernelHeight, stride, padding, scales, blocks} = layer;
+  const {values: inputValues, indices: inputIndices, cellStarts: inputStarts} = input;
   const width = Math.floor((input.width + 2 * padding - kernelWidth) / stride) + 1;
   const height = Math.floor((input.height - kernelHeight) / stride) + 1;
   const values = new Int16Array(width * height * scales.length);
-  const inputValues = input.values;
-  const columnSize = input.height * input.channelCount;
-  const kernelColumnSize = kernelHeight * input.channelCount;
-  const activeValues = new Int16Array(kernelWidth * kernelColumnSize);
-  const activeIndices = new Int16Array(activeValues.length);
-  const sums = new Float64Array(4);
-  const minLane = isRectified ? LANE_OFFSET : -1;
-  let outputIndex = 0;
+  const indices = new Int32Array(values.length);
+  const cellStarts = new Int32Array(width * height + 1);
+  const minLanes = scales.map(scale => (isRectified ? LANE_OFFSET + scale : 0));
+  const laneSize = LANE_SIZE;
+  const laneMask = LANE_SIZE - 1;
+  let entryCount = 0;
 
-  for (let x = 0; x < width; x++) {
-    const firstColumn = x * stride - padding;
-    const startColumn = Math.max(0, firstColumn);
-    const endColumn = Math.min(input.width, firstColumn + kernelWidth);
-    for (let y = 0; y < height; y++) {
-      const rowOffset = y * stride * input.channelCount;
-      let activeCount = 0;
-      for (let column = startColumn; column < endColumn; column++) {
-        const start = column * columnSize + rowOffset;
-        const kernelOffset = (column - firstColumn) * kernelColumnSize - start;
-        for (let index = start, end = start + kernelColumnSize; index < end; index++) {
-          if (inputValues[index]) {
-            activeValues[activeCount] = inputValues[index];
-            activeIndices[activeCount++] = index + kernelOffset;
-          }
-        }
-      }
+  for (let cell = 0; cell < width * height; cell++) {
+    const firstColumn = Math.floor(cell / height) * stride - padding;
+    const firstRow = (cell % height) * stride;
+    const startCell = Math.max(0, firstColumn) * input.height + firstRow;
+    const endCell = Math.min(input.width, firstColumn + kernelWidth) * input.height;
+    // Converts an input index to a weight index, in the first kernel column inside the input.
+    const startOffset = (Math.max(0, -firstColumn) * kernelHeight - startCell) * input.channelCount;
+    const offsetStep = (kernelHeight - input.height) * input.channelCount;
+    const outputOffset = cell * scales.length;
 
-      for (let blockIndex = 0, channel = 0; blockIndex < blocks.length; blockIndex++) {
-        const {biases, weights} = blocks[blockIndex];
-        let {word0, word1, word2, word3} = biases;
-        for (let index = 0; index < activeCount; index++) {
-          const value = activeValues[index];
-          const weight = weights[activeIndices[index]];
+    for (let blockIndex = 0, channel = 0; blockIndex < blocks.length; blockIndex++) {
+      const {biases, weights} = blocks[blockIndex];
+      let {word0, word1, word2, word3} = biases;
+      for (
+        let top = startCell, offset = startOffset;
+        top < endCell;
+        top += input.height, offset += offsetStep
+      ) {
+        for (
+          let entry = inputStarts[top], end = inputStarts[top + kernelHeight];
+          entry < end;
+          entry++
+        ) {
+          const value = inputValues[entry];
+          const weight = weights[inputIndices[entry] + offset];
           word0 += value * weight.word0;
           word1 += value * weight.word1;
           word2 += value * weight.word2;
           word3 += value * weight.word3;
         }
-        sums[0] = word0;
-        sums[1] = word1;
-        sums[2] = word2;
-        sums[3] = word3;
-        for (let wordIndex = 0; wordIndex < 4; wordIndex++) {
-          let word = sums[wordIndex];
-          for (
-            const end = channel + 3;
-            channel < end;
-            channel++, outputIndex++, word /= LANE_SIZE
-          ) {
-            const lane = word & (LANE_SIZE - 1);
-            if (lane > minLane) {
-              values[outputIndex] = (lane - LANE_OFFSET) / scales[channel];
-            }
+      }
+      for (let wordIndex = 0; wordIndex < 4; wordIndex++) {
+        for (const end = channel + 3; channel < end; channel++, word0 /= laneSize) {
+          const lane = word0 & laneMask;
+          if (lane >= minLanes[channel]) {
+            indices[entryCount] = outputOffset + channel;
+            values[entryCount++] = Math.floor((lane - LANE_OFFSET) / scales[channel]);
           }
         }
+        word0 = word1;
+        word1 = word2;
+        word2 = word3;
       }
     }
+    cellStarts[cell + 1] = entryCount;
   }
-  return {values, width, height, channelCount: scales.length};
+  return {values, indices, cellStarts, width, height, channelCount: scales.length};
 }

@@ -9,7 +9,7 @@ export interface EdgeGrid {
   originRow: number;
 }
 
-export const BIN_WIDTH = 8;
+export const BIN_WIDTH = 10;
 /** Empty rows above and below the image. */
 const PADDING_ROW_COUNT = 4;
 

@@ -1,17 +1,18 @@
 // Classification: a convolutional network finds the glyphs along a strip, without segmenting it.
-import {applyConvolution, packLayer, type FeatureMap} from './convolution';
+import {applyConvolution, createFeatureMap, packLayer, type FeatureMap} from './convolution';
 import {BLANK_CLASS, CLASS_COUNT, COLUMNS_PER_STEP, SEPARATOR_CLASS} from './glyphClasses';
 import {STRIP_DIGIT_HEIGHT, STRIP_HEIGHT} from './strip';
 import quantizedLayers from './weights.generated.json';
 
-/** Lengths are in strip pixels. */
+/** Lengths are in strip rows. */
 export interface DetectedGlyph {
   classIndex: number;
-  /** Probability of `classIndex`, given that there is a glyph. */
-  confidence: number;
+  /** Unnormalized log probability of each class except blank. */
+  logits: number[];
   /** Probability that there is a glyph. */
   presence: number;
-  column: number;
+  /** Distance of the glyph's centre from the start of the strip. */
+  x: number;
   /** Distance of the glyph's centre below the strip's centre line. */
   rowOffset: number;
   height: number;
@@ -27,36 +28,40 @@ function runNetwork(strip: Uint8Array): FeatureMap['values'] {
   layers ??= quantizedLayers.map(packLayer);
   return layers.reduce<FeatureMap>(
     (input, layer, index) => applyConvolution(input, layer, index < quantizedLayers.length - 1),
-    {values: strip, width: strip.length / STRIP_HEIGHT, height: STRIP_HEIGHT, channelCount: 1},
+    createFeatureMap(strip, STRIP_HEIGHT),
   ).values;
 }
 
 /** `outputs` holds the class logits, the row offset and the height's difference from nominal. */
-function decodeStep(outputs: FeatureMap['values'], stepIndex: number): DetectedGlyph {
-  let classIndex = 0;
+function decodeStep(outputs: FeatureMap['values'], x: number): DetectedGlyph {
+  const logits: number[] = [];
   let glyphOdds = 0;
   for (let index = 0; index < BLANK_CLASS; index++) {
-    glyphOdds += Math.exp(outputs[index] / ACTIVATION_SCALE);
-    classIndex = outputs[index] > outputs[classIndex] ? index : classIndex;
+    logits.push(outputs[index] / ACTIVATION_SCALE);
+    glyphOdds += Math.exp(logits[index]);
   }
   return {
-    classIndex,
-    confidence: Math.exp(outputs[classIndex] / ACTIVATION_SCALE) / glyphOdds,
+    classIndex: logits.indexOf(Math.max(...logits)),
+    logits,
     presence: glyphOdds / (glyphOdds + Math.exp(outputs[BLANK_CLASS] / ACTIVATION_SCALE)),
-    column: (stepIndex + 0.5) * COLUMNS_PER_STEP,
+    x,
     rowOffset: outputs[CLASS_COUNT] / ACTIVATION_SCALE,
     height: outputs[CLASS_COUNT + 1] / ACTIVATION_SCALE + STRIP_DIGIT_HEIGHT,
   };
 }
 
 /** Returns the glyphs of a normalized strip, from left to right. */
-export function detectGlyphs(strip: Uint8Array): DetectedGlyph[] {
+export function detectGlyphs(strip: Uint8Array, stripLength: number): DetectedGlyph[] {
   const outputs = runNetwork(strip);
   const stepCount = strip.length / STRIP_HEIGHT / COLUMNS_PER_STEP;
+  const stepLength = stripLength / stepCount;
   const glyphs: DetectedGlyph[] = [];
   let previousClass = BLANK_CLASS;
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    const glyph = decodeStep(outputs.subarray((stepIndex * outputs.length) / stepCount), stepIndex);
+    const glyph = decodeStep(
+      outputs.subarray((stepIndex * outputs.length) / stepCount),
+      (stepIndex + 0.5) * stepLength,
+    );
     if (glyph.presence < MIN_PRESENCE) {
       previousClass = BLANK_CLASS;
       continue;
@@ -66,7 +71,7 @@ export function detectGlyphs(strip: Uint8Array): DetectedGlyph[] {
     if (
       previousClass === BLANK_CLASS ||
       (previousClass === SEPARATOR_CLASS) !== (glyph.classIndex === SEPARATOR_CLASS) ||
-      glyph.column - previous.column > 2 * COLUMNS_PER_STEP
+      glyph.x - previous.x > 3.5 * stepLength
     ) {
       glyphs.push(glyph);
     } else if (glyph.presence > previous.presence) {

@@ -18,12 +18,15 @@ const WORKING_PIXEL_COUNT = 13_000;
 const MIN_BAND_HEIGHT = 6;
 const MARGIN_ROW_COUNT = 2;
 const MAX_BOUNDARY_COUNT = 5;
-const MARGIN_WEIGHT = 0.55;
+const MARGIN_WEIGHT = 0.45;
 /** The least edge strength for which a bin extends a band. */
 const MIN_BIN_CONTRAST = 4;
 /** Uniformity and aspect ratio raise a band's score only up to these values. */
 const FULL_UNIFORMITY = 0.62;
 const FULL_ASPECT_RATIO = 5.5;
+/** A longer band is more likely a line of labels, and its score is reduced. */
+const MAX_ASPECT_RATIO = 13;
+const MIDDLE_GAP_ALLOWANCE = 0.25;
 const MAX_OVERLAP = 0.7;
 /** In band heights. The right margin is wider, because a band often omits small frame digits. */
 const LEFT_MARGIN = 1;
@@ -49,11 +52,15 @@ function measureUniformity({binSums}: EdgeGrid, {top, bottom, startBin, endBin}:
   const height = bottom - top;
   const rowSums = combineBins(binSums.slice(startBin, endBin), top, bottom);
   const windowHeight = Math.max(1, Math.round(height / 10));
-  let minSum = Infinity;
+  const meanSum = (rowSums[height] * windowHeight) / height || 1;
+  let uniformity = 1;
   for (let row = 1; row + windowHeight < height; row++) {
-    minSum = Math.min(minSum, rowSums[row + windowHeight] - rowSums[row]);
+    // Seven-segment digits have a gap between their upper and lower halves.
+    const isMiddle = Math.abs(2 * row + windowHeight - height) <= 2 * windowHeight;
+    const density = (rowSums[row + windowHeight] - rowSums[row]) / meanSum;
+    uniformity = Math.min(uniformity, density + (isMiddle ? MIDDLE_GAP_ALLOWANCE : 0));
   }
-  return minSum / windowHeight / (rowSums[height] / height || 1);
+  return uniformity;
 }
 
 /** Selects the run of bins with the greatest contrast to its margins (maximum subarray). */
@@ -84,7 +91,8 @@ function createBand(grid: EdgeGrid, top: number, bottom: number): Band {
   band.score *=
     Math.sqrt(height) *
     Math.min(FULL_UNIFORMITY, measureUniformity(grid, band)) ** 1.5 *
-    Math.min(FULL_ASPECT_RATIO, aspectRatio);
+    Math.min(FULL_ASPECT_RATIO, aspectRatio) *
+    Math.min(1, MAX_ASPECT_RATIO / aspectRatio);
   return band;
 }
 

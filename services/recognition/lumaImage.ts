@@ -23,23 +23,19 @@ export function assertValidImage({pixels, width, height}: LumaImage): void {
   }
 }
 
-/** Averages 2 x 2 pixels at intervals of `factor`, which must be in (1, 2]. */
+/** Averages 2 x 2 pixels at intervals of `factor`, which skips pixels if it exceeds 2. */
 export function downsampleImage(source: LumaImage, factor: number): LumaImage {
-  const {pixels: sourcePixels, width: sourceWidth} = source;
-  const width = Math.floor((sourceWidth - 2) / factor) + 1;
+  const width = Math.floor((source.width - 2) / factor) + 1;
   const height = Math.floor((source.height - 2) / factor) + 1;
   const pixels = new Uint8Array(width * height);
-  for (let y = 0, index = 0; y < height; y++) {
-    const rowStart = ((y * factor) | 0) * sourceWidth;
+  const sourceColumns = new Int32Array(width).map((_column, x) => x * factor);
+  for (let y = 0; y < height; y++) {
+    const upper = source.pixels.subarray(Math.floor(y * factor) * source.width);
+    const lower = upper.subarray(source.width);
+    const row = pixels.subarray(y * width);
     for (let x = 0; x < width; x++) {
-      const upper = rowStart + ((x * factor) | 0);
-      const lower = upper + sourceWidth;
-      pixels[index++] =
-        (sourcePixels[upper] +
-          sourcePixels[upper + 1] +
-          sourcePixels[lower] +
-          sourcePixels[lower + 1]) >>
-        2;
+      const left = sourceColumns[x];
+      row[x] = (upper[left] + upper[left + 1] + lower[left] + lower[left + 1]) >> 2;
     }
   }
   return {pixels, width, height};

@@ -13,18 +13,30 @@ export interface TextLine {
   end: LinePoint;
 }
 
-export const STRIP_HEIGHT = 20;
-export const STRIP_DIGIT_HEIGHT = 14;
+export const STRIP_HEIGHT = 22;
+export const STRIP_DIGIT_HEIGHT = 16;
 export const STRIP_MARGIN = (STRIP_HEIGHT - STRIP_DIGIT_HEIGHT) / 2;
 /** The value of a strip pixel that lies outside the image. */
 export const OUTSIDE_IMAGE = 0;
 /** The network's total horizontal stride. */
 const COLUMN_MULTIPLE = 4;
+export const NOMINAL_COLUMN_COUNT = 176;
+const MIN_STRETCH = 0.8;
+const MAX_STRETCH = 1.45;
+/** In source pixels. A larger interval would let bilinear sampling skip a thin stroke. */
+const MAX_SAMPLE_INTERVAL = 1.7;
 
-export function getColumnCount({start, end}: TextLine): number {
-  const aspectRatio =
-    (2 * Math.hypot(end.x - start.x, end.y - start.y)) / (start.height + end.height);
-  return Math.ceil((aspectRatio * STRIP_DIGIT_HEIGHT) / COLUMN_MULTIPLE) * COLUMN_MULTIPLE;
+/** Returns the line's length in strip rows. */
+export function getStripLength({start, end}: TextLine): number {
+  const meanHeight = (start.height + end.height) / 2;
+  return (Math.hypot(end.x - start.x, end.y - start.y) / meanHeight) * STRIP_DIGIT_HEIGHT;
+}
+
+/** A short line is stretched, which resolves condensed digits at no more than the usual cost. */
+export function getColumnCount(line: TextLine): number {
+  const length = getStripLength(line);
+  const stretch = Math.min(Math.max(NOMINAL_COLUMN_COUNT / length, MIN_STRETCH), MAX_STRETCH);
+  return Math.round((length * stretch) / COLUMN_MULTIPLE) * COLUMN_MULTIPLE;
 }
 
 /** `fraction` is 0 at the line's start and 1 at its end. */
@@ -44,11 +56,10 @@ export function getLineNormal({start, end}: TextLine): {x: number; y: number} {
 
 /** Returns luma in [1, 255] or `OUTSIDE_IMAGE`, in column-major order. */
 export function sampleStrip(pyramid: ImagePyramid, line: TextLine): Uint8Array {
-  // At most 1.7 source pixels per strip pixel, so that bilinear sampling skips no thin stroke.
   const reduction = (line.start.height + line.end.height) / 2 / STRIP_DIGIT_HEIGHT;
   const levelIndex = Math.max(
     0,
-    Math.min(pyramid.length - 1, Math.ceil(Math.log2(reduction / 1.7))),
+    Math.min(pyramid.length - 1, Math.ceil(Math.log2(reduction / MAX_SAMPLE_INTERVAL))),
   );
   const {pixels, width, height} = pyramid[levelIndex];
   const scale = 2 ** -levelIndex;

@@ -17,6 +17,12 @@ interface Defects {
   shading?: number;
   /** Peak luma of a diffuse reflection. */
   glareLuma?: number;
+  /** Sensor gain. Above 1, bright areas clip and their glow thickens the strokes. */
+  exposure?: number;
+  /** Amplitude, in luma levels, of a pattern behind the digits, such as a picture or reflections. */
+  textureLuma?: number;
+  /** Fraction of the ink that is lost in the dark bands of a display that flickers. */
+  flicker?: number;
 }
 
 export function createRandomDefects(random: Random, scene: Scene): Defects {
@@ -28,6 +34,9 @@ export function createRandomDefects(random: Random, scene: Scene): Defects {
     noiseSigma: random.getUniform(1, Math.min(16, Math.abs(contrast) * 0.12)),
     shading: random.getUniform(-0.55, 0.55),
     glareLuma: random.getUniform() < 0.3 ? random.getUniform(0, 0.5) * Math.abs(contrast) : 0,
+    exposure: contrast > 0 && random.getUniform() < 0.25 ? random.getUniform(1, 1.7) : 1,
+    textureLuma: random.getUniform() < 0.2 ? random.getUniform(0, 0.2) * Math.abs(contrast) : 0,
+    flicker: random.getUniform() < 0.15 ? random.getUniform(0.1, 0.4) : 0,
   };
 }
 
@@ -86,6 +95,15 @@ function blurPlane(plane: Float32Array, width: number, sigmaPx: number): Float32
   return plane;
 }
 
+/** Returns an irregular wave in [-1, 1], with periods near `scalePx`. */
+function createWave(random: Random, length: number, scalePx: number): Float32Array {
+  const [slowRate, fastRate, phase] = [3, 9, 7].map(max => random.getUniform(0.5, max));
+  return new Float32Array(length).map(
+    (_value, index) =>
+      (Math.sin((slowRate * index) / scalePx + phase) + Math.sin((fastRate * index) / scalePx)) / 2,
+  );
+}
+
 export function captureImage(
   random: Random,
   scene: Scene,
@@ -93,7 +111,14 @@ export function captureImage(
   defects: Defects,
 ): LumaImage {
   const {blurSigma = 0, bloomSigma = 0, bloomGain = 0} = defects;
-  const {noiseSigma = 0, shading = 0, glareLuma = 0} = defects;
+  const {
+    noiseSigma = 0,
+    shading = 0,
+    glareLuma = 0,
+    exposure = 1,
+    textureLuma = 0,
+    flicker = 0,
+  } = defects;
   const {width, height, digitHeightPx} = view;
   const rgba = rasterizeScene(scene, view);
   const plane = new Float32Array(width * height);
@@ -103,9 +128,16 @@ export function captureImage(
     }
     blurPlane(plane, width, bloomSigma * digitHeightPx);
   }
-  for (let index = 0; index < plane.length; index++) {
-    const coverage = Math.min(1, (rgba[index * 4] + plane[index]) / 255);
-    plane[index] = rgba[index * 4 + 1] * (1 - coverage) + scene.inkLuma * coverage;
+  const [textureX, textureY, bandsY] = [width, height, height].map(length =>
+    createWave(random, length, digitHeightPx),
+  );
+  for (let y = 0, index = 0; y < height; y++) {
+    const inkGain = 1 - (flicker * (1 + bandsY[y])) / 2;
+    for (let x = 0; x < width; x++, index++) {
+      const coverage = Math.min(1, (rgba[index * 4] + plane[index]) / 255) * inkGain;
+      const background = rgba[index * 4 + 1] + textureLuma * textureX[x] * textureY[y];
+      plane[index] = (background * (1 - coverage) + scene.inkLuma * coverage) * exposure;
+    }
   }
   blurPlane(plane, width, blurSigma * digitHeightPx);
 

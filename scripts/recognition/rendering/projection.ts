@@ -67,6 +67,16 @@ export function createView(scene: Scene, pose: Pose): View {
   };
 }
 
+export function shiftView(view: View, shiftX: number, shiftY: number): View {
+  return {
+    ...view,
+    projectPoint(x, y) {
+      const [imageX, imageY] = view.projectPoint(x, y);
+      return [imageX + shiftX, imageY + shiftY];
+    },
+  };
+}
+
 /** Returns a handheld pose that keeps the main text inside the image. */
 export function createRandomPose(random: Random, width: number, height: number): Pose {
   return {

@@ -68,10 +68,12 @@ export function rasterizeTypeface(typeface: Typeface, rowCount: number): BitmapF
     const columnCount = Math.max(1, Math.ceil(inkWidth * rowCount));
     rasterContext.reset();
     rasterContext.setTransform(rowCount, 0, 0, rowCount, -glyph.inkLeft * rowCount, 0);
+    // Drawn twice, so that a stroke that straddles two dots still exceeds the threshold.
+    glyph.draw(rasterContext);
     glyph.draw(rasterContext);
     const {data} = rasterContext.getImageData(0, 0, columnCount, rowCount);
     return Array.from({length: rowCount}, (_row, y) =>
-      Array.from({length: columnCount}, (_dot, x) => data[(y * columnCount + x) * 4 + 3] > 105),
+      Array.from({length: columnCount}, (_dot, x) => data[(y * columnCount + x) * 4 + 3] > 128),
     );
   };
 }

@@ -79,22 +79,27 @@ export function addZeroMark(random: Random, typeface: Typeface): Typeface {
   };
 }
 
-/** Randomizes the width, tracking and slant. */
+/** Randomizes the width, weight, tracking and slant. */
 export function distortTypeface(random: Random, typeface: Typeface): Typeface {
   const zeroAdvance = typeface.getGlyph('0').advance;
-  const stretch = Math.max(random.getUniform(0.72, 1.2), 0.5 / zeroAdvance);
+  const stretch = Math.max(random.getUniform(0.72, 1.2), 0.48 / zeroAdvance);
+  const emboldening = random.getUniform() < 0.2 ? random.getUniform(0.01, 0.045) : 0;
   const tracking = random.getUniform(-0.05, random.pickItem([0.03, 0.1, 0.25]));
   return {
     slant: random.getUniform() < 0.12 ? random.getUniform(0.05, 0.22) : 0,
     getGlyph(character) {
       const glyph = typeface.getGlyph(character);
       return {
-        advance: glyph.advance * stretch + tracking,
+        advance: glyph.advance * stretch + tracking + emboldening,
         inkLeft: glyph.inkLeft * stretch,
         inkRight: glyph.inkRight * stretch,
         draw(context) {
           context.scale(stretch, 1);
           glyph.draw(context);
+          if (emboldening > 0) {
+            context.translate(emboldening, 0);
+            glyph.draw(context);
+          }
         },
       };
     },

@@ -81,8 +81,8 @@ function createSegmentPolygons(
 
 /** Creates a typeface with random geometry. `unlitOpacity` is that of the unlit segments. */
 export function createSevenSegmentTypeface(random: Random, unlitOpacity: number): Typeface {
-  const width = random.getUniform(0.4, 0.68);
-  const thickness = random.getUniform(0.05, Math.min(0.19, width * 0.33));
+  const width = random.getUniform(0.36, 0.7);
+  const thickness = random.getUniform(0.045, Math.min(0.21, width * 0.33));
   const spacing = random.getUniform(0.07, random.pickItem([0.25, 0.25, 0.5]));
   // Many LED modules have their dots between the digit cells, with no cell of their own.
   const separatorAdvance =
@@ -90,6 +90,7 @@ export function createSevenSegmentTypeface(random: Random, unlitOpacity: number)
   const spaceAdvance = random.getUniform(0.15, 0.9);
   const colonOffset = random.getUniform(0.15, 0.27);
   const dotRadius = thickness * random.getUniform(0.45, 0.7);
+  const minLitOpacity = random.getUniform(0.65 + unlitOpacity, 1);
   const polygons = createSegmentPolygons(random, width, thickness);
   const litSegments = new Map(
     Object.entries(SEGMENT_VARIANTS).map(([key, variants]) => [key, random.pickItem(variants)]),
@@ -110,7 +111,7 @@ export function createSevenSegmentTypeface(random: Random, unlitOpacity: number)
     const opacity = context.globalAlpha;
     for (const [segment, polygon] of Object.entries(polygons)) {
       context.globalAlpha =
-        opacity * (segments.includes(segment) ? random.getUniform(0.85, 1) : unlitOpacity);
+        opacity * (segments.includes(segment) ? random.getUniform(minLitOpacity, 1) : unlitOpacity);
       fillPolygon(context, polygon);
     }
   }
