@@ -39,6 +39,8 @@ async function dispatchEvent(label, handlerName, value?) {
 }
 
 test('a new user creates a project, writes a note and finds it in the log', async () => {
+  // react-native-modal uses the deprecated InteractionManager.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   const logError = jest.spyOn(console, 'error');
   await act(async () => {
     renderer = create(<App adapters={createFakeDevice().createAdapters()} />);

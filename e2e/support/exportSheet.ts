@@ -26,7 +26,8 @@ export async function readPdfPages(bytes) {
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     const {items} = await (await pdf.getPage(pageNumber)).getTextContent();
     const text = items.map(({str, hasEOL}) => (hasEOL ? `${str} ` : str)).join('');
-    pageTexts.push(text.replace(/\s+/g, ' '));
+    // A font can map equivalent characters to one glyph.
+    pageTexts.push(text.normalize().replace(/\s+/g, ' '));
   }
   await pdf.destroy();
   return pageTexts;
