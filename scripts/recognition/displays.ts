@@ -56,7 +56,7 @@ const DISPLAYS = {
     darkInkProbability: 0.1,
     createTypeface(random, fonts) {
       if (random.getUniform() < 0.5) {
-        return distortTypeface(random, pickFont(random, fonts.pixel, [400]));
+        return distortTypeface(random, pickFont(random, fonts.pixel, [400, 400, 700]));
       }
       const font = pickFont(random, [...fonts.sans, ...fonts.monospace], [400, 700, 700]);
       return createDotMatrixTypeface(random, rasterizeTypeface(font, random.getInteger(11, 18)), 0);

@@ -54,6 +54,8 @@ export const TRAINING_FONTS: FontFamilies = {
     'OCRA',
   ],
   pixel: [
+    'DotGothic16',
+    'ProggyTinyTT',
     'Px AmstradPC1512-2y',
     'Px IBM CGA',
     'Px IBM EGA8',
@@ -69,5 +71,5 @@ export const TRAINING_FONTS: FontFamilies = {
 export const EVALUATION_FONTS: FontFamilies = {
   sans: ['Clear Sans', 'Liberation Sans', 'Manrope', 'PT Sans', 'Roboto', 'Roboto Condensed'],
   monospace: ['Fira Code', 'Inconsolata', 'Liberation Mono', 'OCR B', 'Oxygen Mono', 'PT Mono'],
-  pixel: ['DotGothic16', 'ProggyTinyTT', 'Terminus (TTF)'],
+  pixel: ['Terminus (TTF)', 'Unifont'],
 };

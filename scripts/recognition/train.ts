@@ -7,8 +7,8 @@ import {createTrainingExample} from './trainingExample';
 import {assertFontsInstalled} from './typefaces/outlineFont';
 
 /** Image `n` has seed `n`. Tests and benchmarks use seeds from 1,000,000. */
-const IMAGE_COUNT = 85_000;
-const BATCH_COUNT = 33_000;
+const IMAGE_COUNT = 70_000;
+const BATCH_COUNT = 24_000;
 const DATASET_PATH = '.cache/recognition/dataset.bin';
 const WEIGHTS_PATH = 'services/recognition/weights.generated.json';
 

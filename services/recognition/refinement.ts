@@ -58,8 +58,11 @@ export function refineLine(line: TextLine, glyphs: DetectedGlyph[]): TextLine | 
   }
   // Each missing digit may lie beyond either end.
   const margin = medianHeight * (END_MARGIN + Math.max(0, DIGIT_COUNT - digits.length));
+  // A label next to the last digit stays on the line, because the layout rules depend on it.
+  const lastX = digits[digits.length - 1].x;
+  const label = glyphs.find(({x}) => x > lastX && x < lastX + margin + medianHeight / 2);
   return {
     start: getPoint(digits[0].x - margin),
-    end: getPoint(digits[digits.length - 1].x + margin),
+    end: getPoint(Math.max(lastX + margin, label ? label.x + medianHeight : 0)),
   };
 }
