@@ -61,3 +61,32 @@ test('deleting needs the typed name, and leaves Clock without a project', async 
   }
   expect(await app.readEntries()).toEqual([]);
 });
+
+test('while LTC runs, a change of project asks first if it changes the rate', async ({app}) => {
+  await app.launchWithProject({tier: 'pro'});
+  await app.tapButton('LTC out');
+  await app.tapButton('Start');
+  await app.tapButton('Back');
+  await app.openTab('Projects');
+  await app.tapButton('Create project');
+  await app.submitProjectForm('Day 2', '24', app.getSheet());
+  await expect(app.getSheet()).toContainText('LTC is running at 25 fps and will change to 24 fps.');
+  await app.closeSheetWith('Continue');
+
+  await openActions(app, 'Day 2');
+  await app.tapButton('Archive');
+  await expect(app.getSheet()).toContainText('LTC is running at 24 fps and will change to 25 fps.');
+  await app.closeSheetWith('Close');
+
+  for (const [answer, expectedRate] of [
+    ['Cancel', '24 fps'],
+    ['Continue', '25 fps'],
+  ]) {
+    await app.openTab('Projects');
+    await app.tapButton(/^Day 1/);
+    await app.closeSheetWith(answer);
+    await app.openTab('Clock');
+    await expect(app.getText(expectedRate)).toBeVisible();
+    await expect(app.getButton('LTC running')).toBeVisible();
+  }
+});

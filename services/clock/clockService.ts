@@ -14,7 +14,6 @@ import {
 import type {JamComparison} from './drift';
 import {
   type ClockSnapshot,
-  computeElapsedMs,
   computeFramePosition,
   convertOffsetMsToFrames,
   createSnapshot,
@@ -54,8 +53,6 @@ export interface ClockService {
   getMonotonicMs(): number;
   /** What a worklet needs to turn a display frame's timestamp into timecode. Read it again at each store change. */
   getDisplayTiming(): {snapshot: ClockSnapshot; frameTimestampOffsetMs: number};
-  /** Reference time since the anchor, which is the last jam when the source is a jam. */
-  getElapsedMs(): number;
   /** `monotonicMs` defaults to now. */
   getFramePosition(frameRate: FrameRate, monotonicMs?: number): number;
   /** Timecode minus the phone's time of day. */
@@ -206,7 +203,6 @@ export async function createClockService({
       snapshot: store.getState().snapshot,
       frameTimestampOffsetMs: clocks.getFrameTimestampOffsetMs(),
     }),
-    getElapsedMs: () => computeElapsedMs(store.getState().snapshot, clocks.getMonotonicMs()),
     setLtcActive: isActive => updateActivity(isForeground, isActive),
     dismissRenewal: () => store.setState({snapshotBeforeRenewal: null}),
     getPhoneDifferenceFrames(frameRate) {
