@@ -1,6 +1,6 @@
 """Trains the glyph network and writes its quantized weights.
 
-Usage: python3 train.py OUTPUT_PATH BATCH_COUNT DATASET_PATH
+Usage: python3 train.py OUTPUT_PATH BATCH_COUNT SHARD_PATH...
 """
 
 import json
@@ -148,12 +148,12 @@ def quantize_network(network, activations):
 
 
 def main():
-    output_path, batch_count, dataset_path = sys.argv[1:]
+    output_path, batch_count, *shard_paths = sys.argv[1:]
     torch.manual_seed(SEED)
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     generator = numpy.random.default_rng(SEED)
-    records = numpy.fromfile(dataset_path, RECORD_TYPE)
+    records = numpy.concatenate([numpy.fromfile(path, RECORD_TYPE) for path in shard_paths])
     network = create_network()
     train_network(network, records, generator, int(batch_count))
     calibration_pixels, _ = sample_batch(records, generator, 2000)
