@@ -1,12 +1,12 @@
-// Evaluation images that share no rendering code or font with the training data. Chromium lays out
-// the text, applies CSS glow, blur and perspective, and compresses the result as JPEG.
+// Evaluation images that share no rendering code with the training data. Chromium lays out the
+// text, applies CSS glow, blur and perspective, and compresses the result as JPEG.
 import {createCanvas, loadImage} from '@napi-rs/canvas';
 import type {Page} from 'playwright-core';
 import type {Random} from '../../dev/random';
 import type {LumaImage} from '../../services/recognition';
 import {EVALUATION_FONTS} from './fonts';
 
-interface BrowserDisplay {
+export interface BrowserDisplay {
   families: string[];
   /** Pairs of text and background colours, as #rgb. */
   palettes: string[][];
@@ -67,6 +67,12 @@ export const BROWSER_DISPLAYS: Record<string, BrowserDisplay> = {
   },
   'sans font': {families: EVALUATION_FONTS.sans, palettes: SCREEN_PALETTES},
   'monospace font': {families: EVALUATION_FONTS.monospace, palettes: SCREEN_PALETTES},
+};
+
+/** The least legible pixel fonts under glow. Unlike those above, they are in `TRAINING_FONTS`. */
+export const SMALL_PIXEL_FONT_DISPLAY: BrowserDisplay = {
+  ...BROWSER_DISPLAYS['OLED pixel font'],
+  families: ['DotGothic16', 'ProggyTinyTT'],
 };
 
 function createMarkup(
