@@ -1,18 +1,12 @@
-import {normalizeContrast, type Polarity} from './contrast';
-import {decodeTimecode} from './decoding';
-import {detectGlyphs, type DetectedGlyph} from './glyphDetection';
-import {selectTimecodeDigits} from './layout';
+import type {Polarity} from './contrast';
+import type {DetectedGlyph} from './glyphDetection';
+import {hasThreeDigitHours} from './layout';
+import {createLineClassifier} from './lineClassifier';
+import {readLine} from './lineReading';
 import {findTextLines} from './localization';
 import {assertValidImage, createImagePyramid, type LumaImage} from './lumaImage';
-import {estimatePolarity} from './polarity';
 import {refineLine} from './refinement';
-import {
-  getColumnCount,
-  getStripLength,
-  NOMINAL_COLUMN_COUNT,
-  sampleStrip,
-  type TextLine,
-} from './strip';
+import type {TextLine} from './strip';
 
 export type {LumaImage};
 
@@ -25,8 +19,6 @@ interface Attempt {
 }
 
 const MIN_IMAGE_SIZE = 8;
-/** Bounds the run time, which is proportional to the strip columns of all attempts. */
-const MAX_COLUMN_COUNT = 3.2 * NOMINAL_COLUMN_COUNT;
 /** Beside a line of digits, a much smaller line holds user bits or a date, not the timecode. */
 const MIN_LINE_HEIGHT_RATIO = 0.7;
 
@@ -41,24 +33,21 @@ export function recognizeTimecodeDigits(image: LumaImage): string | null {
   }
   const pyramid = createImagePyramid(image);
   const attempts: Attempt[] = findTextLines(pyramid).map(line => ({line}));
-  let remainingColumnCount = MAX_COLUMN_COUNT;
+  const classifyLine = createLineClassifier(pyramid);
   let minLineHeight = 0;
   for (let attempt = attempts.shift(); attempt; attempt = attempts.shift()) {
     const {line, observations = []} = attempt;
-    if (getColumnCount(line) > remainingColumnCount || line.start.height < minLineHeight) {
+    const classified = line.start.height >= minLineHeight && classifyLine(line, attempt.polarity);
+    if (!classified) {
       continue;
     }
-    remainingColumnCount -= getColumnCount(line);
-    const strip = sampleStrip(pyramid, line);
-    const polarity = attempt.polarity ?? estimatePolarity(strip);
-    const glyphs = detectGlyphs(normalizeContrast(strip, polarity), getStripLength(line));
-    const digits = selectTimecodeDigits(glyphs);
-    if (digits) {
-      observations.push(digits);
-      const timecode = decodeTimecode(observations);
-      if (timecode) {
-        return timecode;
-      }
+    const timecode = readLine(classifyLine, classified, observations);
+    if (timecode) {
+      return timecode;
+    }
+    const {glyphs, polarity} = classified;
+    if (observations.length === 0 && hasThreeDigitHours(glyphs)) {
+      return null;
     }
     const refinedLine = refineLine(line, glyphs);
     if (refinedLine) {

@@ -1,15 +1,19 @@
 // Layout: selects the eight digits that are arranged as a timecode.
-import {SEPARATOR_CLASS} from './glyphClasses';
+import {OTHER_CLASS, SEPARATOR_CLASS} from './glyphClasses';
 import {isDigit, type DetectedGlyph} from './glyphDetection';
 
 export const DIGIT_COUNT = 8;
-const FIRST_FRAME_DIGIT_INDEX = 6;
+export const FIRST_FRAME_DIGIT_INDEX = 6;
 
 const MIN_PRESENCE = 0.5;
 /** Distances between digit centres, in digit heights. */
 const MAX_PITCH_WITHIN_FIELD = 1.7;
 const MAX_PITCH_BETWEEN_FIELDS = 3.2;
 const MAX_UNSEPARATED_RATIO = 0.8;
+/** A label's digit is closer to the letter before it than to the hours, by at least this ratio. */
+const MAX_LABEL_PITCH_RATIO = 0.8;
+/** The blank length after small frame digits that excludes a label, in their own heights. */
+const MIN_TRAILING_LENGTH = 1.5;
 const FRAME_RATE_LABELS = [23, 24, 25, 29, 30, 48, 50, 59, 60];
 
 /** Eight consecutive digits and their context. */
@@ -21,6 +25,16 @@ interface Candidate {
   gaps: {pitch: number; glyphCount: number}[];
   before?: DetectedGlyph;
   after?: DetectedGlyph;
+}
+
+/** Returns the glyph before `glyphs[index]`, unless it is the end of a label such as "TC1". */
+function findPrecedingGlyph(glyphs: DetectedGlyph[], index: number): DetectedGlyph | undefined {
+  const [letter, previous] = [glyphs[index - 2], glyphs[index - 1]];
+  const isLabelDigit =
+    letter?.classIndex === OTHER_CLASS &&
+    isDigit(previous) &&
+    previous.x - letter.x < MAX_LABEL_PITCH_RATIO * (glyphs[index].x - previous.x);
+  return isLabelDigit ? undefined : previous;
 }
 
 function createCandidate(glyphs: DetectedGlyph[], digits: DetectedGlyph[]): Candidate {
@@ -35,7 +49,7 @@ function createCandidate(glyphs: DetectedGlyph[], digits: DetectedGlyph[]): Cand
       pitch: digit.x - digits[index].x,
       glyphCount: indices[index + 1] - indices[index] - 1,
     })),
-    before: glyphs[indices[0] - 1],
+    before: findPrecedingGlyph(glyphs, indices[0]),
     after: glyphs[indices[DIGIT_COUNT - 1] + 1],
   };
 }
@@ -71,32 +85,46 @@ function hasRegularFields({digits, height, gaps}: Candidate): boolean {
   );
 }
 
-function isPartOfLongerNumber({digits, gaps, before, after}: Candidate): boolean {
+function isContinuation(
+  gaps: Candidate['gaps'],
+  digit: DetectedGlyph,
+  neighbor?: DetectedGlyph,
+): boolean {
   const maxPitch =
     1.4 * Math.max(...gaps.filter((_gap, index) => index % 2 === 0).map(gap => gap.pitch));
-  const isContinuation = (digit: DetectedGlyph, neighbor?: DetectedGlyph): boolean =>
+  return (
     neighbor !== undefined &&
     isDigit(neighbor) &&
     Math.abs(neighbor.x - digit.x) < maxPitch &&
-    neighbor.height > 0.8 * digit.height;
+    neighbor.height > 0.8 * digit.height
+  );
+}
+
+function isPartOfLongerNumber({digits, gaps, before, after}: Candidate): boolean {
   // A separator before the hours, with none before the frames, means that the fields are shifted.
   const isShifted =
     before?.classIndex === SEPARATOR_CLASS && gaps[5].glyphCount < gaps[1].glyphCount;
   return (
-    isShifted || isContinuation(digits[0], before) || isContinuation(digits[DIGIT_COUNT - 1], after)
+    isShifted ||
+    isContinuation(gaps, digits[0], before) ||
+    isContinuation(gaps, digits[DIGIT_COUNT - 1], after)
   );
 }
 
 /** Detects a six-digit clock that is followed by a label, such as "12:34:56 25 fps". */
-function endsWithLabel({digits, height, gaps, after}: Candidate): boolean {
+function endsWithLabel({digits, height, gaps, after}: Candidate, visibleLength: number): boolean {
   const [tens, units] = digits.slice(FIRST_FRAME_DIGIT_INDEX);
   const [secondsGap, framesGap] = [gaps[3], gaps[5]];
+  const isSmall = units.height < 0.8 * height;
+  // The rest of the label can lie beyond the end of the strip or the image border.
+  const mayContinue = after
+    ? after.x - units.x < 1.1 * framesGap.pitch
+    : isSmall && visibleLength - units.x < MIN_TRAILING_LENGTH * units.height;
   return (
     FRAME_RATE_LABELS.includes(10 * tens.classIndex + units.classIndex) &&
-    after !== undefined &&
     framesGap.glyphCount === 0 &&
-    (secondsGap.glyphCount > 0 || units.height < 0.8 * height) &&
-    after.x - units.x < 1.1 * framesGap.pitch
+    (secondsGap.glyphCount > 0 || isSmall) &&
+    mayContinue
   );
 }
 
@@ -108,20 +136,29 @@ function isExtendedByLabel(first: Candidate, other: Candidate): boolean {
   );
 }
 
-/** Returns null unless exactly one run of digits in `allGlyphs` has the layout of a timecode. */
-export function selectTimecodeDigits(allGlyphs: DetectedGlyph[]): DetectedGlyph[] | null {
+function findCandidates(allGlyphs: DetectedGlyph[]): Candidate[] {
   const glyphs = allGlyphs.filter(glyph => glyph.presence >= MIN_PRESENCE);
   const digits = glyphs.filter(isDigit);
-  const candidates = digits
+  return digits
     .slice(DIGIT_COUNT - 1)
     .map((_digit, index) => createCandidate(glyphs, digits.slice(index, index + DIGIT_COUNT)))
-    .filter(
-      candidate =>
-        hasTimecodeLayout(candidate) &&
-        hasRegularFields(candidate) &&
-        !isPartOfLongerNumber(candidate) &&
-        !endsWithLabel(candidate),
-    );
-  const [first, ...others] = candidates;
+    .filter(candidate => hasTimecodeLayout(candidate) && hasRegularFields(candidate));
+}
+
+/** Detects a number such as 110:20:30:12, which looks like a timecode if its first digit is missed. */
+export function hasThreeDigitHours(glyphs: DetectedGlyph[]): boolean {
+  return findCandidates(glyphs).some(
+    ({digits, gaps, before}) => gaps[1].glyphCount > 0 && isContinuation(gaps, digits[0], before),
+  );
+}
+
+/** Returns null unless exactly one run of digits in `glyphs` has the layout of a timecode. */
+export function selectTimecodeDigits(
+  glyphs: DetectedGlyph[],
+  visibleLength: number,
+): DetectedGlyph[] | null {
+  const [first, ...others] = findCandidates(glyphs).filter(
+    candidate => !isPartOfLongerNumber(candidate) && !endsWithLabel(candidate, visibleLength),
+  );
   return first && others.every(other => isExtendedByLabel(first, other)) ? first.digits : null;
 }

@@ -41,10 +41,33 @@ export function downsampleImage(source: LumaImage, factor: number): LumaImage {
   return {pixels, width, height};
 }
 
+/** Equals `downsampleImage(source, 2)`. If the rows are word-aligned, it loads four pixels at once. */
+function halveImage(source: LumaImage): LumaImage {
+  const {buffer, byteOffset, length} = source.pixels;
+  if (source.width % 4 !== 0 || byteOffset % 4 !== 0) {
+    return downsampleImage(source, 2);
+  }
+  const words = new Int32Array(buffer, byteOffset, length / 4);
+  const wordsPerRow = source.width / 4;
+  const height = source.height >> 1;
+  const pixelPairs = new Uint16Array(wordsPerRow * height);
+  const mask = 0x00ff00ff;
+  for (let index = 0, pairIndex = 0; pairIndex < pixelPairs.length; index += wordsPerRow) {
+    for (const end = index + wordsPerRow; index < end; index++) {
+      const upper = words[index];
+      const lower = words[index + wordsPerRow];
+      const sums = (upper & mask) + ((upper >> 8) & mask) + (lower & mask) + ((lower >> 8) & mask);
+      const means = (sums >> 2) & mask;
+      pixelPairs[pairIndex++] = means | (means >> 8);
+    }
+  }
+  return {pixels: new Uint8Array(pixelPairs.buffer), width: source.width / 2, height};
+}
+
 export function createImagePyramid(image: LumaImage): ImagePyramid {
   const pyramid = [image];
   for (let level = image; level.width >= 2 * MIN_LEVEL_WIDTH && level.height >= 2;) {
-    level = downsampleImage(level, 2);
+    level = halveImage(level);
     pyramid.push(level);
   }
   return pyramid;

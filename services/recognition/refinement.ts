@@ -1,14 +1,7 @@
 // Refinement: fits a line to the digits of a first pass, which corrects scale and perspective.
 import {isDigit, type DetectedGlyph} from './glyphDetection';
 import {DIGIT_COUNT} from './layout';
-import {
-  getStripLength,
-  getLineNormal,
-  interpolateLine,
-  STRIP_DIGIT_HEIGHT,
-  type LinePoint,
-  type TextLine,
-} from './strip';
+import {convertStripPoint, type LinePoint, type TextLine} from './strip';
 
 const MIN_DIGIT_COUNT = 4;
 const MIN_DIGIT_FRACTION = 0.4;
@@ -45,16 +38,12 @@ export function refineLine(line: TextLine, glyphs: DetectedGlyph[]): TextLine | 
   }
   const getRowOffset = fitProperty(tallDigits, 'rowOffset');
   const getHeight = fitProperty(tallDigits, 'height');
-  const normal = getLineNormal(line);
   function getPoint(stripX: number): LinePoint {
-    const {x, y, height} = interpolateLine(line, stripX / getStripLength(line));
-    const scale = height / STRIP_DIGIT_HEIGHT;
-    const offset = getRowOffset(stripX) * scale;
     const fittedHeight = Math.min(
       Math.max(getHeight(stripX), medianHeight * 0.85),
       medianHeight * 1.15,
     );
-    return {x: x + normal.x * offset, y: y + normal.y * offset, height: fittedHeight * scale};
+    return convertStripPoint(line, stripX, getRowOffset(stripX), fittedHeight);
   }
   // Each missing digit may lie beyond either end.
   const margin = medianHeight * (END_MARGIN + Math.max(0, DIGIT_COUNT - digits.length));

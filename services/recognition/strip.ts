@@ -54,6 +54,23 @@ export function getLineNormal({start, end}: TextLine): {x: number; y: number} {
   return {x: (start.y - end.y) / length, y: (end.x - start.x) / length};
 }
 
+/** Converts a position and a digit height on the strip of `line`, in strip rows, to image pixels. */
+export function convertStripPoint(
+  line: TextLine,
+  x: number,
+  rowOffset: number,
+  height: number,
+): LinePoint {
+  const center = interpolateLine(line, x / getStripLength(line));
+  const normal = getLineNormal(line);
+  const scale = center.height / STRIP_DIGIT_HEIGHT;
+  return {
+    x: center.x + normal.x * rowOffset * scale,
+    y: center.y + normal.y * rowOffset * scale,
+    height: height * scale,
+  };
+}
+
 /** Returns luma in [1, 255] or `OUTSIDE_IMAGE`, in column-major order. */
 export function sampleStrip(pyramid: ImagePyramid, line: TextLine): Uint8Array {
   const reduction = (line.start.height + line.end.height) / 2 / STRIP_DIGIT_HEIGHT;
@@ -88,4 +105,13 @@ export function sampleStrip(pyramid: ImagePyramid, line: TextLine): Uint8Array {
     }
   }
   return strip;
+}
+
+/** Returns the fraction of `strip` up to its last pixel inside the image. */
+export function getVisibleFraction(strip: Uint8Array): number {
+  let length = strip.length;
+  while (strip[length - 1] === OUTSIDE_IMAGE) {
+    length--;
+  }
+  return length / strip.length;
 }
