@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {deviceTimeSchema} from './deviceTime';
 
 /** The store's last online response. */
 export const entitlementSchema = z.object({
@@ -7,12 +8,7 @@ export const entitlementSchema = z.object({
   expiresAt: z.iso.datetime().optional(),
   lastCheckedAt: z.iso.datetime(),
   /** One instant on the device's clocks. `ageMs` is the time since the check, and never decreases. */
-  checkpoint: z.object({
-    bootId: z.string(),
-    monotonicMs: z.number(),
-    utcMs: z.number(),
-    ageMs: z.number().nonnegative(),
-  }),
+  checkpoint: deviceTimeSchema.extend({ageMs: z.number().nonnegative()}),
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;

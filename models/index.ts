@@ -1,3 +1,4 @@
+export type {DeviceTime} from './deviceTime';
 export * from './entry';
 export * from './frameRate';
 export * from './input';

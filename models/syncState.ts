@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {deviceTimeSchema} from './deviceTime';
 import {frameRateSchema} from './frameRate';
 
 const jamSourceSchema = z.enum(['jammedCamera', 'jammedLtc', 'jammedTyped']);
@@ -29,12 +30,7 @@ export const syncStateSchema = z.object({
   /** True once LTC was sent or an entry was logged under this anchor. */
   isAnchorUsed: z.boolean(),
   /** One instant on three clocks. `elapsedMs` is reference time since the anchor. */
-  checkpoint: z.object({
-    bootId: z.string(),
-    monotonicMs: z.number(),
-    utcMs: z.number(),
-    elapsedMs: z.number(),
-  }),
+  checkpoint: deviceTimeSchema.extend({elapsedMs: z.number()}),
   /** Difference from phone time that remained to be slewed out at the checkpoint. */
   slewMs: z.number(),
   /** The `elapsedMs` at which the app was last in the foreground or sending LTC. */

@@ -1,6 +1,8 @@
+import type {DeviceTime} from '../../models';
 import type {Entitlement} from '../../models/entitlement';
 import type {StoreStatus} from '../../platform/billing';
 import type {Clocks} from '../../platform/clocks';
+import {readDeviceTime} from '../clock';
 import {DAY_MS, HOUR_MS} from '../timecode';
 
 export const MAX_OFFLINE_DAYS = 7;
@@ -10,8 +12,6 @@ const WARNING_AGE_MS = 4 * DAY_MS;
 /** A correction of the wall clock by less than this, across a reboot, is not a rollback. */
 const ROLLBACK_TOLERANCE_MS = HOUR_MS;
 
-type ClockReading = Omit<Entitlement['checkpoint'], 'ageMs'>;
-
 export interface Subscription {
   isPro: boolean;
   /** `unconfirmed` is a cached subscription that needs an online check before it unlocks again. */
@@ -20,16 +20,8 @@ export interface Subscription {
   remainingOfflineDays: number | null;
 }
 
-function readClocks(clocks: Clocks): ClockReading {
-  return {
-    bootId: clocks.getBootId(),
-    monotonicMs: clocks.getMonotonicMs(),
-    utcMs: clocks.getUtcMs(),
-  };
-}
-
 /** Returns null when the interval is unknown: the device rebooted, and its wall clock was set back. */
-function measureIntervalMs(earlier: ClockReading, later: ClockReading): number | null {
+function measureIntervalMs(earlier: DeviceTime, later: DeviceTime): number | null {
   if (earlier.bootId === later.bootId) {
     return later.monotonicMs - earlier.monotonicMs;
   }
@@ -46,7 +38,7 @@ export function createEntitlement(
   previous: Entitlement | null,
   clocks: Clocks,
 ): Entitlement {
-  const reading = readClocks(clocks);
+  const reading = readDeviceTime(clocks);
   const lastCheckedAt = new Date(reading.utcMs).toISOString();
   const endedAt = previous?.isPro ? lastCheckedAt : previous?.expiresAt;
   return {
@@ -62,7 +54,7 @@ export function createEntitlement(
  * correcting the wall clock makes the interval measurable again.
  */
 export function advanceEntitlement(entitlement: Entitlement, clocks: Clocks): Entitlement {
-  const reading = readClocks(clocks);
+  const reading = readDeviceTime(clocks);
   const intervalMs = measureIntervalMs(entitlement.checkpoint, reading);
   if (intervalMs === null) {
     return entitlement;

@@ -11,6 +11,7 @@ import {
   wrapFrames,
   wrapUnsigned,
 } from '../timecode';
+import {readDeviceTime} from './deviceTime';
 import type {JamComparison} from './drift';
 import {
   type ClockSnapshot,
@@ -84,14 +85,8 @@ export async function createClockService({
   records,
 }: ClockDependencies): Promise<ClockService> {
   function readClocks(): ClockReading {
-    const monotonicMs = clocks.getMonotonicMs();
-    const utcMs = clocks.getUtcMs();
-    return {
-      bootId: clocks.getBootId(),
-      monotonicMs,
-      utcMs,
-      localMs: utcMs + clocks.getUtcOffsetMs(),
-    };
+    const time = readDeviceTime(clocks);
+    return {...time, localMs: time.utcMs + clocks.getUtcOffsetMs()};
   }
 
   let storedSync = await records.readRecord(SYNC_STATE_KEY, syncStateSchema);

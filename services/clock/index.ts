@@ -1,4 +1,5 @@
 export * from './clockService';
+export * from './deviceTime';
 export {type DriftEstimate, estimateDrift, getCorrectionPpm, type JamComparison} from './drift';
 export * from './notices';
 export {

@@ -1,5 +1,5 @@
 // Pure transitions of the persisted sync state.
-import type {Jam, SyncState} from '../../models';
+import type {DeviceTime, Jam, SyncState} from '../../models';
 import {
   convertMsToFrames,
   DAY_MS,
@@ -23,11 +23,7 @@ const RENEWAL_IDLE_MS = 6 * HOUR_MS;
 const USED_ANCHOR_MIN_AGE_MS = 18 * HOUR_MS;
 const MAX_JAM_COUNT = 24;
 
-/** All device clocks at one instant. */
-export interface ClockReading {
-  bootId: string;
-  monotonicMs: number;
-  utcMs: number;
+export interface ClockReading extends DeviceTime {
   localMs: number;
 }
 
