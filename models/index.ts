@@ -3,5 +3,6 @@ export * from './entry';
 export * from './frameRate';
 export * from './input';
 export * from './project';
+export * from './range';
 export * from './settings';
 export * from './syncState';

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {clampValue} from '../../models';
 import {CORNER_RADIUS, createThemedStyles, layout, typography} from '../../stylesheets';
 import {AppText, Hint} from './AppText';
 import {useIsCompact} from './useLayoutSize';
@@ -17,7 +18,7 @@ export function Tile({
 /** A large value under its label, for a `Tile`. A long value gets a smaller font. */
 export function Counter({label, value}: {label: string; value: string}): ReactNode {
   const styles = useStyles();
-  const fontSize = Math.max(14, Math.min(typography.figure.fontSize, 120 / value.length));
+  const fontSize = clampValue(120 / value.length, 14, typography.figure.fontSize);
   return (
     <View style={[layout.centered, styles.counter, useIsCompact() && styles.compact]}>
       <Hint>{label}</Hint>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
-import {LTC_LEVEL_RANGE_DB, settingsSchema} from '../../models';
+import {clampValue, LTC_LEVEL_RANGE_DB, settingsSchema} from '../../models';
 import {MIC_ATTENUATION_DB} from '../../services/audio';
 import type {SettingsService} from '../../services/settings';
 import {ChoiceGroup} from '../generic/ChoiceGroup';
@@ -21,7 +21,7 @@ export function OutputControls({action}: {action: Action}): ReactNode {
   function stepLevel(stepDb: number): void {
     const {min, max} = LTC_LEVEL_RANGE_DB;
     void updateSettings(latest => ({
-      ltcLevelDb: Math.max(min, Math.min(max, latest.ltcLevelDb + stepDb)),
+      ltcLevelDb: clampValue(latest.ltcLevelDb + stepDb, min, max),
     }));
   }
 

@@ -1,5 +1,6 @@
 // Automatic exposure on a dark set lasts a whole frame, which blends consecutive labels and blooms LEDs.
 import type {CameraController} from 'react-native-vision-camera';
+import {clampValue} from '../../models';
 import type {LumaCrop} from '../camera';
 
 /** Short against a frame, yet long enough for one scan of a multiplexed display. */
@@ -13,10 +14,6 @@ const MAX_STEP_FACTOR = 2;
 const MIN_STEP_FACTOR = 1.2;
 /** Android's bias counts device-specific steps, and its range usually ends between -2 and -4 EV. */
 const BIAS_RANGE_FRACTION = 2 / 3;
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 function measureHighlightLuma({pixels}: LumaCrop): number {
   const samples = Uint8Array.from(

@@ -1,4 +1,5 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
+import {clampValue} from '../../models';
 import {AUDIO_SAMPLE_RATE, type AudioBufferQueue} from '../../platform/audio';
 import type {AudioEngine} from './audioEngine';
 import {convertMsToSamples} from './samples';
@@ -113,7 +114,7 @@ export function createPlayer(
       if (!Number.isFinite(positionSec)) {
         throw new RangeError(`positionSec must be finite, received ${positionSec}`);
       }
-      stopStream(Math.max(0, Math.min(samples.length, convertMsToSamples(positionSec * 1000))));
+      stopStream(clampValue(convertMsToSamples(positionSec * 1000), 0, samples.length));
       if (isPlaying()) {
         followOutput();
       } else {

@@ -1,5 +1,6 @@
 // Relates a sample counter to the monotonic clock. Callback jitter and burst rendering only ever make an
 // observation late, so the true relation is the lower envelope of the observations, not their mean.
+import {clampValue} from '../../models';
 import {convertMsToSamples, convertSamplesToMs} from './samples';
 
 /** Only the earliest observation of each interval is kept. */
@@ -49,7 +50,7 @@ function estimateSlope(observations: Observation[]): number {
   }
   const spanMs = hull[hull.length - 1].audioMs - hull[0].audioMs;
   const index = hull.findIndex(({audioMs}) => audioMs > hull[0].audioMs + spanMs / 2);
-  const slope = Math.max(-MAX_SLOPE, Math.min(MAX_SLOPE, getSlope(hull[index - 1], hull[index])));
+  const slope = clampValue(getSlope(hull[index - 1], hull[index]), -MAX_SLOPE, MAX_SLOPE);
   return slope / (1 + (SLOPE_HALF_WEIGHT_SPAN_MS / spanMs) ** 2);
 }
 

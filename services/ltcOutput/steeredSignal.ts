@@ -1,4 +1,4 @@
-import type {FrameRate} from '../../models';
+import {clampValue, type FrameRate} from '../../models';
 import {AUDIO_SAMPLE_RATE} from '../../platform/audio';
 import {convertSamplesToMs} from '../audio';
 import type {ClockService} from '../clock';
@@ -42,8 +42,7 @@ export function createSteeredSignal(clock: ClockService, frameRate: FrameRate): 
         getDifferenceMs(endFramePosition, startFramePosition) / convertSamplesToMs(samples.length);
       const steeringPpm = (phaseErrorMs / STEERING_TIME_CONSTANT_MS) * 1e6;
       encoder.setRateAdjustmentPpm(
-        (clockRatio - 1) * 1e6 +
-          Math.max(-MAX_STEERING_PPM, Math.min(MAX_STEERING_PPM, steeringPpm)),
+        (clockRatio - 1) * 1e6 + clampValue(steeringPpm, -MAX_STEERING_PPM, MAX_STEERING_PPM),
       );
       encoder.setLevelDb(levelDb);
       encoder.setUserBits(clock.store.getState().sync.userBits);

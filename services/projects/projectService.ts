@@ -1,5 +1,6 @@
 import type {StoreApi} from 'zustand/vanilla';
 import {
+  clampValue,
   EMPTY_LOG_FIELDS,
   type Fps,
   InputError,
@@ -62,7 +63,7 @@ export function getSlatedTake({slatedTakes}: Project, scene: string): number {
 }
 
 function clampTake(take: number): number {
-  return Math.min(MAX_TAKE, Math.max(1, take));
+  return clampValue(take, 1, MAX_TAKE);
 }
 
 export function createProjectService({

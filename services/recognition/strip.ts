@@ -1,4 +1,5 @@
 // Rectification: resamples a text line to an upright strip of fixed height.
+import {clampValue} from '../../models';
 import type {ImagePyramid} from './lumaImage';
 
 /** A point on a text line's centre line and the digit height there, in image pixels. */
@@ -35,7 +36,7 @@ export function getStripLength({start, end}: TextLine): number {
 /** A short line is stretched, which resolves condensed digits at no more than the usual cost. */
 export function getColumnCount(line: TextLine): number {
   const length = getStripLength(line);
-  const stretch = Math.min(Math.max(NOMINAL_COLUMN_COUNT / length, MIN_STRETCH), MAX_STRETCH);
+  const stretch = clampValue(NOMINAL_COLUMN_COUNT / length, MIN_STRETCH, MAX_STRETCH);
   return Math.round((length * stretch) / COLUMN_MULTIPLE) * COLUMN_MULTIPLE;
 }
 
